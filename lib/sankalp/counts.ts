@@ -1,0 +1,58 @@
+import { rangeHolds, type PeriodKey } from './period-key';
+import type { DatedGoal, Sankalp } from './schema';
+
+/** How many recitations one session has in one period. */
+export interface Tally {
+  sessionId: string | null;
+  periodKey: PeriodKey;
+  count: number;
+}
+
+/** One sankalp's tallies by session id ("" for none), then by period: the compact form that a device keeps. */
+export type Counts = Record<string, Record<PeriodKey, number>>;
+
+export function countsOf(tallies: readonly Tally[]): Counts {
+  const counts: Counts = {};
+  for (const { sessionId, periodKey, count } of tallies) {
+    const periods = (counts[sessionId ?? ''] ??= {});
+    periods[periodKey] = (periods[periodKey] ?? 0) + count;
+  }
+  return counts;
+}
+
+export function lifetimeTotal(counts: Counts): number {
+  let total = 0;
+  for (const periods of Object.values(counts)) for (const count of Object.values(periods)) total += count;
+  return total;
+}
+
+export function periodTotal(counts: Counts, key: PeriodKey): number {
+  let total = 0;
+  for (const sessionId in counts) total += counts[sessionId]?.[key] ?? 0;
+  return total;
+}
+
+/** The goal in force in a period, or null for a period outside the sankalp's life. */
+export function goalIn(sankalp: Sankalp, key: PeriodKey): DatedGoal | null {
+  return sankalp.goals.find((goal) => rangeHolds(goal, key)) ?? null;
+}
+
+/**
+ * The count of each of `sessions` in a period. Counts made under a session that an edit has removed go to
+ * the first, so that splitting or joining sessions loses none.
+ */
+export function sessionCounts(sessions: readonly { id: string }[], counts: Counts, key: PeriodKey): number[] {
+  const total = periodTotal(counts, key);
+  const second = sessions[1];
+  if (!second) return [total];
+  const later = counts[second.id]?.[key] ?? 0;
+  return [total - later, later];
+}
+
+/** Each session needs its own count: extra in the morning never fills the evening. */
+export function isMet(sankalp: Sankalp, counts: Counts, key: PeriodKey): boolean {
+  const goal = goalIn(sankalp, key);
+  if (!goal) return false;
+  const done = sessionCounts(goal.sessions, counts, key);
+  return goal.sessions.every((session, index) => (done[index] ?? 0) >= session.count);
+}

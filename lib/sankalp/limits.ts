@@ -1,0 +1,4 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_GOAL = 1008;
+/** Dated goals, pauses and zone changes that a sankalp keeps, of each; the oldest give way. */
+export const MAX_DATED_ENTRIES = 200;

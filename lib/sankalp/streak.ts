@@ -1,0 +1,40 @@
+import { isMet, type Counts } from './counts';
+import { excusesOf } from './excuses';
+import { seriesOfKey, type PeriodKey } from './period-key';
+import type { Sankalp } from './schema';
+import { stepKey } from './step-key';
+
+export interface Streak {
+  current: number;
+  best: number;
+  lastMetPeriod: PeriodKey | null;
+}
+
+function metKeys(sankalp: Sankalp, counts: Counts, currentKey: PeriodKey): PeriodKey[] {
+  const series = seriesOfKey(currentKey);
+  const counted = new Set(Object.values(counts).flatMap((periods) => Object.keys(periods)));
+  return [...counted].filter((key) => seriesOfKey(key) === series && isMet(sankalp, counts, key)).sort();
+}
+
+/**
+ * Streaks from the counts alone, so that a late sync repairs them. `currentKey` is the key of
+ * `currentPeriod`, which never breaks a streak. Days and weeks do not add up, so a streak holds only periods
+ * of the present cadence and tithi.
+ */
+export function streakOf(sankalp: Sankalp, counts: Counts, currentKey: PeriodKey): Streak {
+  const excuseOf = excusesOf(sankalp, counts);
+  const nothingMissed = (after: PeriodKey, before: PeriodKey): boolean => {
+    for (let key = stepKey(after, 1); key < before; key = stepKey(key, 1)) if (!excuseOf(key)) return false;
+    return true;
+  };
+
+  let run = 0;
+  let best = 0;
+  let last: PeriodKey | null = null;
+  for (const key of metKeys(sankalp, counts, currentKey)) {
+    run = last !== null && nothingMissed(last, key) ? run + 1 : 1;
+    best = Math.max(best, run);
+    last = key;
+  }
+  return { current: last !== null && nothingMissed(last, currentKey) ? run : 0, best, lastMetPeriod: last };
+}
