@@ -1,0 +1,85 @@
+// Hair, in face coordinates.
+import { sym } from '../draw/curves';
+import { band } from '../draw/goldwork';
+import { join, times } from '../draw/lists';
+import { brush, form, glow, shape } from '../draw/marks';
+import { at, both, fade } from '../draw/placement';
+import { tube } from '../draw/tubes';
+import { rudraksha } from './jewels';
+import { CLOTH, IVORY, type Material, RUBY } from '../palette';
+
+/** Centre-parted hair framing the brow. Draw after the face and before the crown. */
+export const hairline = (hair: Material = CLOTH.hair): string =>
+  both(
+    shape(
+      'M0,-46 C10,-36 30,-38 42,-26 C48,-19 49,-10 53,-5 C56,-1 59,3 60,12 C67,-14 63,-42 48,-56 C36,-70 14,-72 0,-72 Z',
+      hair[0],
+      hair[2],
+    ),
+    times(4, (i) =>
+      fade(
+        0.45,
+        brush(
+          `M3,${-49 - i * 5} C16,${-42 - i * 6} ${38 + i * 2},${-44 - i * 6} ${51 + i},${-16 - i * 7}`,
+          1,
+          '#8a7470',
+        ),
+      ),
+    ),
+  );
+
+/** Long, waving locks that fall behind the shoulders. Draw before the body. */
+export const longHair = (hair: Material = CLOTH.hair): string =>
+  both(
+    shape('M0,-66 L48,-58 C68,-34 64,0 66,30 L62,110 L0,120 Z', hair[1], hair[2]),
+    times(4, (i) => {
+      const x = 58 - i * 9;
+      const lock = `M${x - 6},-34 C${x + 10},-6 ${x - 2},16 ${x + 11},38 C${x + 24},58 ${x + 6},68 ${x + 20},86 C${x + 28},96 ${x + 30},104 ${x + 22},114`;
+      return form([tube(lock, [5, 7, 8, 8, 5])], hair, 4, 0.7) + fade(0.35, brush(lock, 1.6, '#a88c80'));
+    }),
+  );
+
+/** Shiva's piled locks with the crescent moon (face coordinates). */
+export function mattedLocks(hair: Material): string {
+  const lock = (d: string, r: number): string =>
+    form([tube(d, [r * 0.8, r, r, r * 0.7])], hair, 4, 0.7) + fade(0.55, brush(d, 1.5, '#c09068'));
+  // Each turn of hair is wound over the last, from alternate sides.
+  const turn = (w: number, y: number, side: number): string =>
+    lock(
+      `M${-side * w},${y + 3} C${-side * w * 0.5},${y + 9} ${side * w * 0.5},${y + 2} ${side * w * 0.92},${y - 10}`,
+      8,
+    );
+  return join(
+    form([sym('M0,-152 C14,-152 20,-142 17,-130 C34,-120 42,-96 40,-66 L0,-60')], hair, 8, 1),
+    fade(
+      0.55,
+      [-10, -3, 4, 11].map((x) =>
+        brush(`M${x * 0.7},-128 C${x * 1.4},-136 ${x * 1.3},-144 ${x * 0.4},-150`, 1.4, '#c09068'),
+      ),
+    ),
+    (
+      [
+        [18, -120],
+        [25, -110],
+        [30, -99],
+        [34, -88],
+        [37, -77],
+      ] as const
+    ).map(([w, y], i) => turn(w, y, i % 2 ? 1 : -1)),
+    rudraksha('M-41,-68 C-20,-59 20,-59 43,-68'),
+    band('M-17,-130 C-8,-125 8,-125 17,-130', 5, RUBY),
+    at(
+      38,
+      -92,
+      [
+        glow(0, 4, 32, 32, IVORY, 0.3),
+        shape(
+          'M-20,-12 C-26,10 -8,23 6,19 C18,16 25,2 20,-12 C17,2 10,8 0,8 C-10,8 -17,2 -20,-12 Z',
+          '#fffdf4',
+          '#9a8660',
+        ),
+      ],
+      { turn: -24 },
+    ),
+  );
+}

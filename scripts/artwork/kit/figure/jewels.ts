@@ -1,0 +1,54 @@
+// Necklaces, belts and garlands, in body coordinates.
+import { stamp } from '../draw/definitions';
+import { band, beads, leafGem, rosette } from '../draw/goldwork';
+import { join, nth } from '../draw/lists';
+import { dot } from '../draw/marks';
+import { along, around } from '../draw/patterns';
+import { at, both } from '../draw/placement';
+import { EMERALD, GOLD_LIGHT, RUBY } from '../palette';
+
+/** A loop hung from both shoulders: half-width, the height of its ends, and its lowest point. */
+export const loop = (w: number, top: number, bottom: number): string => {
+  const c = top + (bottom - top) * 0.62;
+  return `M${-w},${top} C${-w - 2},${c} ${-w * 0.5},${bottom} 0,${bottom} C${w * 0.5},${bottom} ${w + 2},${c} ${w},${top}`;
+};
+
+export const collar = (): string =>
+  join(
+    along(loop(35, 358, 389), 10, leafGem(5, 15, EMERALD), { turn: 180 }),
+    band(loop(32, 354, 383), 10, RUBY),
+    beads(loop(25, 350, 372), 3.8),
+  );
+
+export const necklace = (bottom = 440): string =>
+  join(
+    beads(loop(47, 361, bottom + 6), 4.2),
+    beads(loop(42, 359, bottom - 2), 4.2, GOLD_LIGHT),
+    at(0, bottom + 4, [at(0, 8, leafGem(7, 20), { turn: 180 }), rosette(13, EMERALD)]),
+  );
+
+export const belt = (w: number, y: number): string =>
+  join(
+    both(beads(`M6,${y + 14} C${w * 0.25},${y + 44} ${w * 0.8},${y + 36} ${w},${y + 4}`, 3.8)),
+    band(`M${-w},${y} C${-w / 2},${y + 17} ${w / 2},${y + 17} ${w},${y}`, 12, RUBY),
+    at(0, y + 13, [at(0, 8, leafGem(9, 28), { turn: 180 }), rosette(14, EMERALD)]),
+  );
+
+export const rudraksha = (d: string, size = 6.5): string => beads(d, size, '#8a4420', '#34160a');
+
+const blossom = (outer: string, inner: string, rim: string): string =>
+  stamp(
+    around(8, 5.6, dot(0, 0, 3.6, outer, rim, 0.6)),
+    dot(0, 0, 5.4, outer),
+    around(6, 2.8, dot(0, 0, 1.9, inner, rim, 0.35)),
+  );
+
+export const FLOWER = {
+  marigold: blossom('#f08a0c', '#fdc43a', '#93400a'),
+  jasmine: blossom('#fffaf0', '#fff0c8', '#9a8660'),
+  rose: blossom('#d22c4a', '#f27a8e', '#6d0f24'),
+};
+
+/** Flowers strung along a path, in a repeating order. */
+export const garland = (d: string, order: string[], size = 1): string =>
+  along(d, 10.5 * size, (i) => nth(order, i), { size });
