@@ -1,0 +1,2 @@
+export { foldText, plainText } from './fold';
+export { searchItems, searchKey, SHORTEST_SOUND_PREFIX, type SearchKey } from './match';
