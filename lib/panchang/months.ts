@@ -1,0 +1,94 @@
+import {
+  angleAt,
+  boundedCache,
+  crossing,
+  ELONGATION,
+  grahaLongitude,
+  meanAngleAt,
+  meanCrossing,
+  modulo,
+  RASHI_DEGREES,
+  SUN_LONGITUDE,
+  turnedNear,
+} from '@/lib/sky';
+import type { Interval } from '@/lib/time';
+import type { Paksha } from './numbering';
+
+export type MonthSystem = 'amanta' | 'purnimanta';
+
+export interface MonthName {
+  /** The amanta month, 1 (Chaitra) to 12 (Phalguna). */
+  masa: number;
+  /** The Sun enters no sign in this month; the regular month of the same name follows. */
+  adhika: boolean;
+  /** The Sun enters two signs in this month, so the next name is dropped. */
+  kshaya: boolean;
+  /** Vikram Samvat, which turns with the first day of Chaitra's bright half. */
+  samvat: number;
+}
+
+/** New moon to new moon. */
+export interface LunarMonth extends MonthName, Interval {
+  /** A running count of lunar months; 0 opens on 6 January 2000. */
+  lunation: number;
+}
+
+/** A true new moon is within 15 hours of the mean one, and the Sun moves less than this meanwhile. */
+const SUN_DOUBT_DEGREES = 0.75;
+/** The samvat in progress when the Sun's running longitude was between 0° and 330°, in 1999. */
+const SAMVAT_OF_TURN_ZERO = 2056;
+
+const openingSigns = boundedCache<number, number>(1024);
+
+const newMoon = (lunation: number): number => crossing(ELONGATION, lunation * 360);
+
+function computeOpeningSign(lunation: number): number {
+  const meanNewMoon = meanCrossing(ELONGATION, lunation * 360);
+  const roughSun = turnedNear(grahaLongitude('sun', meanNewMoon), meanAngleAt(SUN_LONGITUDE, meanNewMoon));
+  const earliest = Math.floor((roughSun - SUN_DOUBT_DEGREES) / RASHI_DEGREES);
+  const latest = Math.floor((roughSun + SUN_DOUBT_DEGREES) / RASHI_DEGREES);
+  // Only a new moon close to an ingress needs the costly search for its true time.
+  return earliest === latest ? latest : Math.floor(angleAt(SUN_LONGITUDE, newMoon(lunation)) / RASHI_DEGREES);
+}
+
+/** The Sun's sign at the month's opening new moon, counted on through the years from a Mesha at 0. */
+function openingSign(lunation: number): number {
+  return openingSigns.get(lunation) ?? openingSigns.keep(lunation, computeOpeningSign(lunation));
+}
+
+export function lunationAt(ms: number): number {
+  return Math.floor(angleAt(ELONGATION, ms) / 360);
+}
+
+const masaOpeningIn = (sign: number): number => modulo(sign + 1, 12) + 1;
+
+export function monthName(lunation: number): MonthName {
+  const sign = openingSign(lunation);
+  const signsEntered = openingSign(lunation + 1) - sign;
+  return {
+    masa: masaOpeningIn(sign),
+    adhika: signsEntered === 0,
+    kshaya: signsEntered === 2,
+    samvat: SAMVAT_OF_TURN_ZERO + Math.floor((sign + 1) / 12),
+  };
+}
+
+/** The dark half takes the next month's name. An adhika month shares that name, and so stays whole. */
+export function purnimantaMasa(lunation: number, paksha: Paksha): number {
+  return masaOpeningIn(openingSign(paksha === 'krishna' ? lunation + 1 : lunation));
+}
+
+export function lunarMonth(lunation: number): LunarMonth {
+  return { ...monthName(lunation), lunation, start: newMoon(lunation), end: newMoon(lunation + 1) };
+}
+
+/** The month in progress at `from`, then each one that has begun by `to`. */
+export function lunarMonths(from: number, to: number): LunarMonth[] {
+  const first = lunationAt(from);
+  return Array.from({ length: lunationAt(to) - first + 1 }, (_, offset) => lunarMonth(first + offset));
+}
+
+/** The month number to show for a day. Its `adhika` flag holds in both systems. */
+export function masaIn(system: MonthSystem, day: { masa: number; purnimantaMasa: number }): number {
+  return system === 'amanta' ? day.masa : day.purnimantaMasa;
+}

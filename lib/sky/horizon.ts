@@ -1,0 +1,119 @@
+import { DAY_MS } from '@/lib/time';
+import { RADIANS_PER_DEGREE } from './angles';
+import { evaluate, fitAt } from './fit';
+import type { Place } from './place';
+import { type Luminary, SAMPLE_STEP_MS } from './samples';
+import { J2000_MS } from './time-scale';
+
+/** The WGS 84 ellipsoid. */
+const EARTH_RADIUS_KM = 6378.137;
+const EARTH_ECCENTRICITY_SQUARED = 0.00669438;
+
+/** Greenwich mean sidereal time in radians, as a line in UT: good to 0.1 s from 1900 to 2100. */
+const SIDEREAL_AT_J2000 = 280.46061837 * RADIANS_PER_DEGREE;
+const SIDEREAL_PER_MS = (360.98564736629 * RADIANS_PER_DEGREE) / DAY_MS;
+
+/** The Sun rises by its upper limb with 34′ of refraction; the Moon by its centre with none. */
+const RISING = {
+  sun: { limbKm: 696_000, refraction: Math.sin((34 / 60) * RADIANS_PER_DEGREE) },
+  moon: { limbKm: 0, refraction: 0 },
+};
+
+/** Covers the bending of a body's path among the stars, which is all that is left at a pole. */
+const ORBIT_BEND = (0.3 / DAY_MS) ** 2;
+const SLOPE_SPAN_MS = 500;
+/** After a stride this short, what is left of the way to the horizon is a small part of a second. */
+const LAST_STRIDE_MS = 10_000;
+
+/** The sine of the body's height above its rising line at sea level, as a function of time. */
+function heightOf(body: Luminary, { lat, lon }: Place): (ms: number) => number {
+  const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);
+  const cosLat = Math.cos(lat * RADIANS_PER_DEGREE);
+  const { limbKm, refraction } = RISING[body];
+  const horizonKm = EARTH_RADIUS_KM * Math.sqrt(1 - EARTH_ECCENTRICITY_SQUARED * sinLat * sinLat) - limbKm;
+  const meridianAtJ2000 = SIDEREAL_AT_J2000 + lon * RADIANS_PER_DEGREE;
+
+  return (ms) => {
+    const step = Math.floor(ms / SAMPLE_STEP_MS);
+    const fraction = ms / SAMPLE_STEP_MS - step;
+    const path = fitAt(step)[body];
+    const x = evaluate(path.x, fraction);
+    const y = evaluate(path.y, fraction);
+    const z = evaluate(path.z, fraction);
+    const meridian = meridianAtJ2000 + SIDEREAL_PER_MS * (ms - J2000_MS);
+    const upKm = cosLat * (x * Math.cos(meridian) + y * Math.sin(meridian)) + sinLat * z;
+    return (upKm - horizonKm) / Math.sqrt(x * x + y * y + z * z) + refraction;
+  };
+}
+
+export interface HorizonCrossing {
+  at: number;
+  rising: boolean;
+}
+
+/**
+ * The first rising or setting in [from, until). Each stride is the soonest that the body could reach the
+ * horizon, given how sharply its height can bend, so even a grazing polar sunrise is never stepped over.
+ */
+function nextHorizonCrossing(
+  body: Luminary,
+  place: Place,
+  from: number,
+  until: number,
+): HorizonCrossing | null {
+  const height = heightOf(body, place);
+  const bend = SIDEREAL_PER_MS ** 2 * Math.cos(place.lat * RADIANS_PER_DEGREE) + ORBIT_BEND;
+  let ms = from;
+  let here = height(ms);
+  const side = here < 0 ? -1 : 1;
+  while (ms < until) {
+    const slope = (side * (height(ms + SLOPE_SPAN_MS) - here)) / SLOPE_SPAN_MS;
+    const stride = (slope + Math.sqrt(slope * slope + 2 * bend * Math.abs(here))) / bend;
+    ms += Math.max(stride, 1);
+    if (ms >= until) break;
+    if (stride < LAST_STRIDE_MS && slope < 0) return { at: Math.round(ms), rising: side < 0 };
+    here = height(ms);
+    if (side * here <= 0) return { at: Math.round(ms), rising: side < 0 };
+  }
+  return null;
+}
+
+/** Every rising and setting in [from, until), in order. */
+export function horizonCrossings(
+  body: Luminary,
+  place: Place,
+  from: number,
+  until: number,
+): HorizonCrossing[] {
+  const found: HorizonCrossing[] = [];
+  let next = nextHorizonCrossing(body, place, from, until);
+  while (next) {
+    found.push(next);
+    next = nextHorizonCrossing(body, place, next.at + LAST_STRIDE_MS, until);
+  }
+  return found;
+}
+
+function nextOfKind(
+  rising: boolean,
+  body: Luminary,
+  place: Place,
+  from: number,
+  until: number,
+): number | null {
+  const next = nextHorizonCrossing(body, place, from, until);
+  if (!next) return null;
+  return next.rising === rising ? next.at : nextOfKind(rising, body, place, next.at + LAST_STRIDE_MS, until);
+}
+
+export function nextRise(body: Luminary, place: Place, from: number, until: number): number | null {
+  return nextOfKind(true, body, place, from, until);
+}
+
+export function nextSet(body: Luminary, place: Place, from: number, until: number): number | null {
+  return nextOfKind(false, body, place, from, until);
+}
+
+export function isAboveHorizon(body: Luminary, place: Place, ms: number): boolean {
+  return heightOf(body, place)(ms) >= 0;
+}
