@@ -51,6 +51,8 @@ const tithiRule = z.strictObject({
   sunIn: z.enum(RASHIS).optional(),
   day: z.discriminatedUnion('by', [bySunrise, byWindow, byEkadashi]),
   move: move.optional(),
+  /** The time of worship, where it is not the deciding window. */
+  puja: z.enum(WINDOWS).optional(),
   /** The rite waits until Bhadra, the first half of Purnima, is over. */
   afterBhadra: z.boolean().optional(),
 });
