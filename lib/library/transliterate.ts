@@ -1,0 +1,42 @@
+import type { TextLine } from './schema';
+import { EXCEPTIONS } from './transliteration/exceptions';
+import { spell } from './transliteration/letters';
+import { isName } from './transliteration/names';
+import { dropSilentA } from './transliteration/silent-a';
+import { syllablesOf } from './transliteration/syllables';
+
+const WORD = /[\u0900-\u094f\u0951-\u0963]+/g;
+
+const capitalise = (text: string): string => text.replace(/[a-z]/i, (letter) => letter.toUpperCase());
+
+function spellWord(word: string, language: string): string {
+  if (language === 'sa') return spell(syllablesOf(word), language);
+  return EXCEPTIONS[word] ?? spell(dropSilentA(syllablesOf(word), language === 'awa'), language);
+}
+
+function transliterateRow(row: string, language: string): string {
+  const roman = row
+    .replace(/\u200c|\u200d/g, '')
+    .replace(WORD, (word) => {
+      const spelled = spellWord(word, language);
+      return isName(word, language) ? capitalise(spelled) : spelled;
+    })
+    .replace(/ॐ/g, 'Om ')
+    .replace(/[^ -~]/g, ' ') // dandas and verse numbers
+    .replace(/ +/g, ' ')
+    .replace(/ (?=[,;!?])/g, '');
+  return capitalise(roman.trim());
+}
+
+/** Plain ASCII as prayer books print it, row for row. A language without rules of its own is read as Hindi. */
+export function transliterate(devanagari: string, language: string): string {
+  return devanagari
+    .split('\n')
+    .map((row) => transliterateRow(row, language))
+    .join('\n');
+}
+
+/** A line's stored transliteration, or else the one that the rules of its language give. */
+export function translitOf(line: Omit<TextLine, 'meaning'>, textLanguage: string): string {
+  return line.translit ?? transliterate(line.devanagari, line.language ?? textLanguage);
+}

@@ -1,0 +1,57 @@
+import type { Syllable } from './syllables';
+
+/** Reads "क k ख kh" as { क: 'k', ख: 'kh' }. */
+function table(pairs: string): Record<string, string | undefined> {
+  return Object.fromEntries(
+    [...pairs.matchAll(/(\S+)\s+(\S+)/g)].map(([, letter, roman]) => [letter, roman]),
+  );
+}
+
+const CONSONANTS = table(`
+  क k   ख kh   ग g   घ gh   ङ n
+  च ch  छ chh  ज j   झ jh   ञ n
+  ट t   ठ th   ड d   ढ dh   ण n
+  त t   थ th   द d   ध dh   न n
+  प p   फ ph   ब b   भ bh   म m
+  य y   र r    ल l   ळ l    व v
+  श sh  ष sh   स s   ह h    ज़ z   फ़ f`);
+
+const VOWELS = table('अ a  आ a  इ i  ई i  उ u  ऊ u  ऋ ri  ॠ ri  ऌ lri  ए e  ऐ ai  ओ o  औ au  ऍ e  ऑ o');
+
+/** ज्ञ is the one conjunct that each language sounds in its own way. */
+const JNA = table('sa jn  mr dny  gu gn');
+
+function spellConsonants({ consonants }: Syllable, language: string): string {
+  return consonants
+    .join(' ')
+    .replace('ज ञ', JNA[language] ?? 'gy')
+    .split(' ')
+    .map((letter) => CONSONANTS[letter] ?? CONSONANTS[letter.charAt(0)] ?? letter)
+    .join('');
+}
+
+function spellVowel({ consonants, vowel }: Syllable, index: number, language: string): string {
+  if (language !== 'sa' && consonants.length === 0) {
+    if (vowel === 'आ' && index === 0) return 'aa'; // aarti, aap
+    if (vowel === 'ए' && index > 0) return 'ye'; // bhaye, gaye
+  }
+  return VOWELS[vowel] ?? '';
+}
+
+function spellNasal(next: Syllable | undefined, language: string): string {
+  const isLabial = next ? /^[पफबभम]/.test(next.consonants.join('')) : language === 'sa';
+  return isLabial ? 'm' : 'n';
+}
+
+/** Spells a word in lower-case ASCII. */
+export function spell(word: Syllable[], language: string): string {
+  return word
+    .map(
+      (syllable, index) =>
+        spellConsonants(syllable, language) +
+        spellVowel(syllable, index, language) +
+        (syllable.nasal ? spellNasal(word[index + 1], language) : '') +
+        (syllable.visarga ? 'h' : ''),
+    )
+    .join('');
+}

@@ -1,0 +1,23 @@
+/** A written syllable. `vowel` is a vowel's full letter, or '' after a virama or once it has gone silent. */
+export type Syllable = { consonants: string[]; vowel: string; nasal: boolean; visarga: boolean };
+
+/** The vowel that a consonant carries when no sign follows it. */
+export const INHERENT = 'अ';
+
+const SIGNS = 'ािीुूृॄॢेैोौॅॉ';
+const LETTERS = 'आइईउऊऋॠऌएऐओऔऍऑ';
+const SYLLABLE = /(?:((?:[क-ह]़?्)*[क-ह]़?)([ा-्ॢ])?|([अ-औॠ]))([ँं])?(ः)?/g;
+
+function vowelOf(sign: string | undefined): string {
+  return sign === undefined ? INHERENT : (LETTERS[SIGNS.indexOf(sign)] ?? '');
+}
+
+/** Splits a Devanagari word. The avagraha has no sound, so it is passed over. */
+export function syllablesOf(word: string): Syllable[] {
+  return [...word.normalize('NFD').matchAll(SYLLABLE)].map(([, cluster, sign, letter, nasal, visarga]) => ({
+    consonants: cluster?.split('्') ?? [],
+    vowel: letter ?? vowelOf(sign),
+    nasal: nasal !== undefined,
+    visarga: visarga !== undefined,
+  }));
+}
