@@ -1,0 +1,7 @@
+export { decodeCities, suggestedCities, type Cities, type CityData } from './cities';
+export { countryName } from './country-name';
+export { distanceKm } from './distance';
+export { defaultMonthSystem } from './month-system';
+export { nearestCity } from './nearest-city';
+export { findCity, searchCities } from './search-cities';
+export type { City, PlaceName, Position } from './types';
