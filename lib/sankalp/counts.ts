@@ -51,7 +51,9 @@ export function sessionCounts(sessions: readonly { id: string }[], counts: Count
 
 /** Each session needs its own count: extra in the morning never fills the evening. */
 export function isMet(sankalp: Sankalp, counts: Counts, key: PeriodKey): boolean {
-  const goal = goalIn(sankalp, key);
+  const [first] = sankalp.goals;
+  // Moving west can put today before the day on which the sankalp was made.
+  const goal = goalIn(sankalp, key) ?? (first && key < first.from ? first : null);
   if (!goal) return false;
   const done = sessionCounts(goal.sessions, counts, key);
   return goal.sessions.every((session, index) => (done[index] ?? 0) >= session.count);

@@ -1,5 +1,16 @@
 export { countsOf, isMet, lifetimeTotal, type Counts, type Tally } from './counts';
+export * from './draft';
+export * from './draft-errors';
+export { asDeleted, winningSankalp, withStatus, withZoneChange } from './edit';
+export { historyOf, type HistoryEntry, type Outcome } from './history';
 export { MAX_GOAL, MAX_NAME_LENGTH } from './limits';
-export { isPeriodKey, type PeriodKey } from './period-key';
+export { nameLength } from './name';
+export { currentPeriod, periodOf, type Period, type PracticeCalendar } from './period';
+export { isPeriodKey, type PeriodKey, type Schedule } from './period-key';
+export { progressOf, sessionProgress, type Progress, type SessionProgress } from './progress';
 export * from './schema';
+export { minutesOfTime, timeOfMinutes } from './session-time';
+export { stampAfter } from './stamp';
+export { stepKey } from './step-key';
 export { streakOf, type Streak } from './streak';
+export * from './target';

@@ -6,6 +6,14 @@ export type PeriodKey = string;
 /** Periods that follow one another: "daily", "weekly", or one tithi such as "K11". */
 export type Series = string;
 
+/** The fields of a sankalp that say when it is due. */
+export interface Schedule {
+  cadence: 'daily' | 'weekly' | 'monthly';
+  weekday: number | null;
+  tithi: number | null;
+  paksha: 'shukla' | 'krishna' | null;
+}
+
 /** Both ends are included; `to` is null while the range is still running. */
 export interface PeriodRange {
   from: PeriodKey;
@@ -27,9 +35,16 @@ export function seriesOfKey(key: PeriodKey): Series {
   return key.length === 10 ? 'daily' : key.slice(8, 11);
 }
 
-export function seriesOf(schedule: { cadence: string; tithi: number | null; paksha: string | null }): Series {
+export function seriesOf(schedule: Schedule): Series {
   if (schedule.cadence !== 'monthly') return schedule.cadence;
   return `${schedule.paksha === 'krishna' ? 'K' : 'S'}${String(schedule.tithi).padStart(2, '0')}`;
+}
+
+export function scheduleOfSeries(series: Series): Schedule {
+  if (series === 'daily' || series === 'weekly')
+    return { cadence: series, weekday: null, tithi: null, paksha: null };
+  const paksha = series[0] === 'K' ? 'krishna' : 'shukla';
+  return { cadence: 'monthly', weekday: null, tithi: Number(series.slice(1)), paksha };
 }
 
 export function rangeHolds({ from, to }: PeriodRange, key: PeriodKey): boolean {

@@ -135,5 +135,3 @@ export type Cadence = Sankalp['cadence'];
 export type SankalpStatus = Sankalp['status'];
 export type SessionSlot = SankalpSession['slot'];
 export type CountUnit = Sankalp['unit'];
-/** The fields that say when a sankalp is due. */
-export type Schedule = Pick<Sankalp, 'cadence' | 'weekday' | 'tithi' | 'paksha'>;

@@ -1,0 +1,26 @@
+import type { FestivalOccurrence } from '@/lib/festivals';
+import type { Sankalp, SankalpSession } from '@/lib/sankalp';
+import type { FireTime } from './deferral';
+
+interface Ringing extends FireTime {
+  /** The same on every run, so that scheduling twice replaces instead of doubling. */
+  id: string;
+}
+
+export interface SankalpReminder extends Ringing {
+  kind: 'sankalp';
+  sankalp: Sankalp;
+  session: SankalpSession;
+}
+
+export interface FestivalReminder extends Ringing {
+  kind: 'festival_eve' | 'fast_break';
+  occurrence: FestivalOccurrence;
+}
+
+/** "Open the app to keep your reminders": nothing refills the schedule while the app is closed. */
+export interface RefillNotice extends Ringing {
+  kind: 'refill';
+}
+
+export type PlannedReminder = SankalpReminder | FestivalReminder | RefillNotice;
