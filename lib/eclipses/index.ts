@@ -1,2 +1,10 @@
 export { ECLIPSE_KINDS, ECLIPSE_TYPES, eclipseSchema } from './schema';
 export type { Eclipse, EclipseType } from './schema';
+export {
+  eclipseNotices,
+  type EclipseView,
+  type LocalEclipse,
+  localEclipse,
+  localEclipses,
+  SUTAK_HOURS,
+} from './local';

@@ -1,5 +1,24 @@
-export type { Basis, FestivalOccurrence, Period, Reason } from './occurrence';
-export { festivalSchema } from './schema';
-export type { Bilingual, Festival, FestivalDescription, Rule } from './schema';
-export { BREAK_RULES, TRADITIONS } from './terms';
-export type { BreakRule, Tradition } from './terms';
+export { festivalOccurrences, occurrencesOf } from './evaluate';
+export {
+  differentDateInIndia,
+  isKeptBy,
+  type Observance,
+  observancesFor,
+  occurrenceNear,
+  reckonedBy,
+  withoutTwins,
+} from './listing';
+export type { Basis, FestivalOccurrence, Reason } from './occurrence';
+export type { Rule, SunriseChoice, TithiRule, WindowChoice } from './rule';
+export { type Bilingual, type Festival, type FestivalDescription, festivalSchema } from './schema';
+export {
+  BREAK_RULES,
+  type BreakRule,
+  NAKSHATRAS,
+  numberOf,
+  type Tradition,
+  TRADITIONS,
+  WEEKDAYS,
+  type WindowName,
+} from './terms';
+export { windowChoiceOf } from './times';

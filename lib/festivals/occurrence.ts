@@ -1,17 +1,11 @@
-import type { CivilDate } from '@/lib/time';
+import type { CivilDate, Interval } from '@/lib/time';
 import type { Bilingual } from './schema';
 
-/** Epoch ms. An instant, such as sunset, has `start === end`. */
-export interface Period {
-  start: number;
-  end: number;
-}
-
-/** What happens in the sky. `tithi` is 1-30, `masa` amanta 1-12, `nakshatra` 1-27, `rashi` 1-12. */
+/** What happens in the sky. `tithi` is 1-30, `masa` amanta 1-12, `nakshatra` 1-27, `rashi` 1-12. An ingress has no length. */
 export type Basis =
-  | (Period & { type: 'tithi'; tithi: number; masa: number; adhika: boolean })
-  | (Period & { type: 'nakshatra'; nakshatra: number; rashi: number })
-  | (Period & { type: 'ingress'; rashi: number });
+  | (Interval & { type: 'tithi'; tithi: number; masa: number; purnimantaMasa: number; adhika: boolean })
+  | (Interval & { type: 'nakshatra'; nakshatra: number; rashi: number })
+  | (Interval & { type: 'ingress'; rashi: number });
 
 /** The tie-break or exception that settled the day. */
 export type Reason =
@@ -27,17 +21,24 @@ export type Reason =
   | 'nakshatra'
   | 'night_ingress';
 
-export interface FestivalOccurrence {
-  festivalId: string;
+export interface ChosenDay {
   date: CivilDate;
-  /** This occurrence's own name, such as Kamada Ekadashi. */
-  ownName: Bilingual | null;
-  basis: Basis;
   /** Null when only one day qualified. */
   reason: Reason | null;
-  /** The part of this day that the rule looks at. */
-  decidingWindow: Period | null;
-  pujaWindow: Period | null;
+}
+
+/** A rule's answer, before fast and puja times are added. */
+export interface Placement extends ChosenDay {
+  basis: Basis;
+}
+
+export interface FestivalOccurrence extends Placement {
+  festivalId: string;
+  /** This occurrence's own name, such as Kamada Ekadashi. */
+  ownName: Bilingual | null;
+  /** The part of this day that the rule looks at. An instant, such as sunset, has `start === end`. */
+  decidingWindow: Interval | null;
+  pujaWindow: Interval | null;
   /** When the rite may begin, if Bhadra runs into this day. */
   bhadraEnd: number | null;
   fastStart: number | null;

@@ -1,0 +1,33 @@
+import type { Command } from 'commander';
+import { civilDate } from '@/lib/time';
+import { jsonOption, type OutputOptions, printResults } from '../output';
+import { addPlaceOptions, type PlaceOptions, readPlace } from '../place';
+import { readYears } from '../typed-dates';
+
+interface Options extends PlaceOptions, OutputOptions {
+  id?: string;
+  preview?: string;
+}
+
+export function addFestivalsCommand(program: Command): void {
+  addPlaceOptions(program.command('festivals'))
+    .description('list the festivals and vrats of each year, for every tradition')
+    .argument('[years...]', 'such as 2026 (default: this year)')
+    .option('--id <id>', 'only this observance, such as diwali')
+    .option('--preview <file>', 'check the festival rows in a JSON file and list only their dates')
+    .addOption(jsonOption())
+    .addHelpText('after', '\nExample:\n  panchang festivals 2026 2027 --city London --id karva-chauth')
+    .action(async (typed: string[], options: Options) => {
+      const place = await readPlace(options);
+      const years = readYears(typed, place.tz);
+      const { festivalOccurrences } = await import('@/lib/festivals');
+      const { festivalFormat } = await import('../festival-format');
+      const { readFestivals } = await import('../festival-rows');
+      const { all, shown } = readFestivals(options);
+      const occurrences = years
+        .flatMap((year) => festivalOccurrences(all, place, civilDate(year, 1, 1), civilDate(year, 12, 31)))
+        .filter(({ festivalId }) => shown.has(festivalId));
+      if (!options.json) console.log(`${place.label}${occurrences.length > 0 ? '' : ': no dates'}`);
+      printResults(occurrences, options, festivalFormat(all, place));
+    });
+}

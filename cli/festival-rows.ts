@@ -1,0 +1,49 @@
+import { readFileSync } from 'node:fs';
+import rules from '@/content/festivals/rules.json';
+import { type Festival, festivalSchema } from '@/lib/festivals';
+
+const bundled = rules as Festival[];
+
+function readJson(file: string): unknown {
+  try {
+    return JSON.parse(readFileSync(file, 'utf8'));
+  } catch (error) {
+    throw new Error(`cannot read ${file} as JSON: ${(error as Error).message}`);
+  }
+}
+
+function checkedRow(row: unknown, label: string): Festival {
+  const result = festivalSchema.safeParse(row);
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => `${path.join('.') || 'row'}: ${message}`);
+  throw new Error(`${label}: ${faults.join('; ')}`);
+}
+
+function readPreview(file: string): Festival[] {
+  const json = readJson(file);
+  return Array.isArray(json)
+    ? json.map((row, index) => checkedRow(row, `${file}, row ${index + 1}`))
+    : [checkedRow(json, file)];
+}
+
+/** The bundled rows with any previewed ones laid over them, and the ids whose dates were asked for. */
+export function readFestivals({ id, preview }: { id?: string; preview?: string }): {
+  all: Festival[];
+  shown: Set<string>;
+} {
+  const previewed = preview === undefined ? null : readPreview(preview);
+  const rows = new Map([...bundled, ...(previewed ?? [])].map((row) => [row.id, row]));
+  for (const { id: rowId, rule } of previewed ?? []) {
+    if (rule.type === 'relative' && (rows.get(rule.festival)?.rule.type ?? 'relative') === 'relative') {
+      throw new Error(`${rowId} counts from "${rule.festival}", which is unknown or itself relative`);
+    }
+  }
+  if (id !== undefined && !rows.has(id)) {
+    const similar = [...rows.keys()].filter((known) => known.includes(id.toLowerCase().slice(0, 4)));
+    throw new Error(
+      `no observance has the id "${id}"${similar.length > 0 ? `: try ${similar.join(', ')}` : ''}`,
+    );
+  }
+  const all = [...rows.values()];
+  return { all, shown: new Set(id === undefined ? (previewed ?? all).map((row) => row.id) : [id]) };
+}

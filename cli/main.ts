@@ -1,0 +1,23 @@
+import { Command } from 'commander';
+import { addDayCommand } from './commands/day';
+import { addEclipsesCommand } from './commands/eclipses';
+import { addFestivalsCommand } from './commands/festivals';
+import { addGrahasCommand } from './commands/grahas';
+import { reportFailure } from './output';
+
+const program = new Command('panchang')
+  .description('The Hindu calendar for any place, and the server behind the app.')
+  .configureOutput({ outputError: (message) => reportFailure(message.replace(/^error: /, '')) });
+
+addDayCommand(program);
+addFestivalsCommand(program);
+addEclipsesCommand(program);
+addGrahasCommand(program);
+
+// A reader such as `head` may close the pipe before everything is written.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') reportFailure(error);
+  process.exit();
+});
+
+program.parseAsync().catch(reportFailure);
