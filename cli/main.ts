@@ -1,8 +1,10 @@
 import { Command } from 'commander';
+import { addConsoleCommand } from './commands/console';
 import { addDayCommand } from './commands/day';
 import { addEclipsesCommand } from './commands/eclipses';
 import { addFestivalsCommand } from './commands/festivals';
 import { addGrahasCommand } from './commands/grahas';
+import { addServeCommand } from './commands/serve';
 import { reportFailure } from './output';
 
 const program = new Command('panchang')
@@ -13,6 +15,8 @@ addDayCommand(program);
 addFestivalsCommand(program);
 addEclipsesCommand(program);
 addGrahasCommand(program);
+addServeCommand(program);
+addConsoleCommand(program);
 
 // A reader such as `head` may close the pipe before everything is written.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -31,7 +31,7 @@ const DIVISIONS: Record<Limb, Division> = {
   yoga: { angle: LONGITUDE_SUM, count: 27 },
   karana: { angle: ELONGATION, count: 60 },
 };
-const RASHIS: Division = { angle: SUN_LONGITUDE, count: 12 };
+const SUN_SIGNS: Division = { angle: SUN_LONGITUDE, count: 12 };
 
 /** Parts are numbered on through every turn; this is the angle at which part `serial` begins. */
 const edgeOf = (serial: number, count: number): number => (serial * 360) / count;
@@ -84,7 +84,7 @@ export function tithiSpan(lunation: number, tithi: number): LimbSpan {
 
 /** The Sun's sign, 1 (Mesha) to 12 (Meena). */
 export function sunRashiAt(ms: number): number {
-  return indexAt(RASHIS, ms);
+  return indexAt(SUN_SIGNS, ms);
 }
 
 export interface Ingress {
@@ -95,10 +95,10 @@ export interface Ingress {
 
 /** The Sun's entries into a sign after `from`, up to and including `to`. */
 export function ingresses(from: number, to: number): Ingress[] {
-  const first = serialAt(RASHIS, from) + 1;
-  return Array.from({ length: serialAt(RASHIS, to) - first + 1 }, (_, offset) => ({
-    rashi: modulo(first + offset, RASHIS.count) + 1,
-    at: crossing(RASHIS.angle, edgeOf(first + offset, RASHIS.count)),
+  const first = serialAt(SUN_SIGNS, from) + 1;
+  return Array.from({ length: serialAt(SUN_SIGNS, to) - first + 1 }, (_, offset) => ({
+    rashi: modulo(first + offset, SUN_SIGNS.count) + 1,
+    at: crossing(SUN_SIGNS.angle, edgeOf(first + offset, SUN_SIGNS.count)),
   }));
 }
 

@@ -7,11 +7,12 @@ import {
   meanAngleAt,
   meanCrossing,
   modulo,
+  RADIANS_PER_DEGREE,
   RASHI_DEGREES,
   SUN_LONGITUDE,
   turnedNear,
 } from '@/lib/sky';
-import type { Interval } from '@/lib/time';
+import { DAY_MS, type Interval } from '@/lib/time';
 import type { Paksha } from './numbering';
 
 export type MonthSystem = 'amanta' | 'purnimanta';
@@ -33,8 +34,8 @@ export interface LunarMonth extends MonthName, Interval {
   lunation: number;
 }
 
-/** A true new moon is within 15 hours of the mean one, and the Sun moves less than this meanwhile. */
-const SUN_DOUBT_DEGREES = 0.75;
+/** `roughNewMoon` is within 75 minutes of the true one, and the Sun moves half of this meanwhile. */
+const SUN_DOUBT_DEGREES = 0.1;
 /** The samvat in progress when the Sun's running longitude was between 0° and 330°, in 1999. */
 const SAMVAT_OF_TURN_ZERO = 2056;
 
@@ -42,9 +43,17 @@ const openingSigns = boundedCache<number, number>(1024);
 
 const newMoon = (lunation: number): number => crossing(ELONGATION, lunation * 360);
 
+/** The mean new moon with its two largest corrections, for the Moon's and the Sun's anomalies. */
+function roughNewMoon(lunation: number): number {
+  const moonAnomaly = (201.5643 + 385.81693528 * lunation) * RADIANS_PER_DEGREE;
+  const sunAnomaly = (2.5534 + 29.1053567 * lunation) * RADIANS_PER_DEGREE;
+  const days = 0.1724 * Math.sin(sunAnomaly) - 0.4072 * Math.sin(moonAnomaly);
+  return meanCrossing(ELONGATION, lunation * 360) + days * DAY_MS;
+}
+
 function computeOpeningSign(lunation: number): number {
-  const meanNewMoon = meanCrossing(ELONGATION, lunation * 360);
-  const roughSun = turnedNear(grahaLongitude('sun', meanNewMoon), meanAngleAt(SUN_LONGITUDE, meanNewMoon));
+  const roughly = roughNewMoon(lunation);
+  const roughSun = turnedNear(grahaLongitude('sun', roughly), meanAngleAt(SUN_LONGITUDE, roughly));
   const earliest = Math.floor((roughSun - SUN_DOUBT_DEGREES) / RASHI_DEGREES);
   const latest = Math.floor((roughSun + SUN_DOUBT_DEGREES) / RASHI_DEGREES);
   // Only a new moon close to an ingress needs the costly search for its true time.

@@ -1,5 +1,5 @@
-import type { Place } from '@/lib/sky';
-import { addDays, type CivilDate, type Interval, MINUTE_MS, weekdayOf } from '@/lib/time';
+import { nextSet, type Place } from '@/lib/sky';
+import { type CivilDate, HOUR_MS, type Interval, MINUTE_MS, weekdayOf } from '@/lib/time';
 import { daylight, type SunTimes } from './sun-times';
 
 /** In the order in which they follow each other by day. */
@@ -45,6 +45,7 @@ const EIGHTHS = {
   gulika: [7, 6, 5, 4, 3, 2, 1],
 };
 const WEDNESDAY = 3;
+const LONGEST_SUNSET_GAP_MS = 27 * HOUR_MS;
 /** Godhuli is one ghati, 24 minutes, centred on sunset. */
 const HALF_GHATI_MS = 12 * MINUTE_MS;
 
@@ -80,7 +81,7 @@ export function muhuratsOf(place: Place, { date, dayStart, nightStart, dayEnd }:
     muhurats.push({ name, kind, start: span.start, end: span.end, quality, observed, clear });
   };
 
-  const { sunset: lastSunset } = daylight(place, addDays(date, -1));
+  const lastSunset = nextSet('sun', place, nightStart - LONGEST_SUNSET_GAP_MS, dayStart);
   if (lastSunset !== null) add('brahma', 'window', partOf(lastSunset, dayStart, 14, 15));
   add('abhijit', 'window', partOf(dayStart, nightStart, 8, 15), weekday !== WEDNESDAY);
   add('vijaya', 'window', partOf(dayStart, nightStart, 11, 15));

@@ -31,6 +31,21 @@ export const PLANETS = [
 ] as const;
 export type Planet = (typeof PLANETS)[number];
 
+export const RASHIS = [
+  'mesha',
+  'vrishabha',
+  'mithuna',
+  'karka',
+  'simha',
+  'kanya',
+  'tula',
+  'vrishchika',
+  'dhanu',
+  'makara',
+  'kumbha',
+  'meena',
+] as const;
+export type Rashi = (typeof RASHIS)[number];
 export const RASHI_DEGREES = 30;
 
 const BODIES: Record<Planet, Body> = {
@@ -48,8 +63,7 @@ export interface GrahaPosition {
   graha: Graha;
   /** Sidereal degrees, 0-360. */
   longitude: number;
-  /** 1 (Mesha) to 12 (Meena). */
-  rashi: number;
+  rashi: Rashi;
   /** Whole degrees and arcminutes into the rashi, cut rather than rounded so that 30° never shows. */
   degrees: number;
   arcminutes: number;
@@ -81,7 +95,7 @@ export function grahaPositions(ms: number): GrahaPosition[] {
     return {
       graha,
       longitude,
-      rashi: Math.floor(longitude / RASHI_DEGREES) + 1,
+      rashi: RASHIS[Math.floor(longitude / RASHI_DEGREES)]!,
       degrees: Math.floor(longitude % RASHI_DEGREES),
       arcminutes: Math.floor((longitude % 1) * 60),
       retrograde: isRetrograde(graha, ms),

@@ -9,7 +9,9 @@ export {
   heliocentricLongitude,
   type Planet,
   PLANETS,
+  type Rashi,
   RASHI_DEGREES,
+  RASHIS,
 } from './grahas';
 export { type HorizonCrossing, horizonCrossings, isAboveHorizon, nextRise, nextSet } from './horizon';
 export {
