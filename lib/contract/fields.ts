@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-/** An instant on the wire, such as `2025-03-14T01:02:03.000Z`. PostgreSQL has no year 0. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .refine((text) => text >= '1900' && text < '3000');
+/** An instant on the wire, in UTC, such as `2025-03-14T01:02:03.000Z`. PostgreSQL has no year 0. */
+export const instantSchema = z.iso.datetime().refine((text) => text >= '1900' && text < '3000');
 
 /** An id made on the device. Lower case only, so that it comes back exactly as it was sent. */
 export const idSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);

@@ -7,6 +7,8 @@ export const LIMITS = {
   recitationCount: 100_000,
   /** Sankalps that are not deleted; archived ones count. */
   sankalpsPerUser: 100,
+  /** With the deleted ones, which are kept so that every device learns of the deletion. */
+  sankalpsEverPerUser: 2000,
   readingPositionsPerUser: 2000,
   festivalRemindersPerUser: 500,
   /** Past this, the device that registered longest ago is forgotten. */

@@ -1,0 +1,83 @@
+import { and, eq, gt, max, sql, type SQL } from 'drizzle-orm';
+import type { Recitation, Tally } from '@/lib/contract';
+import { rowsOf, type Db } from './database';
+import { tally } from './schema';
+
+// The only writers of `recitation`, `undone_recitation` and `tally`. Each changes rows and tallies in one
+// statement, and moves a tally only by the rows that it really added or removed. Callers hold the user's lock.
+
+export interface Change {
+  userId: string;
+  revision: number;
+}
+
+/** One parameter for the whole batch: building thousands of placeholders costs more than the insert. */
+const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::jsonb`;
+
+/** Adds the counts of the statement's `changed` rows to their tallies. */
+function moveTallies({ userId, revision }: Change): SQL {
+  return sql`
+    INSERT INTO tally (user_id, sankalp_id, session_id, period_key, count, revision)
+    SELECT ${userId}::uuid, sankalp_id, session_id, period_key, sum(count), ${revision}::bigint
+    FROM changed GROUP BY sankalp_id, session_id, period_key
+    ON CONFLICT ON CONSTRAINT tally_key
+    DO UPDATE SET count = tally.count + excluded.count, revision = excluded.revision`;
+}
+
+/** Returns the ids that were neither stored nor undone before. */
+export async function storeRecitations(tx: Db, change: Change, recitations: Recitation[]): Promise<string[]> {
+  const rows = await rowsOf<{ id: string }>(
+    tx,
+    sql`
+    WITH changed AS (
+      INSERT INTO recitation (user_id, id, sankalp_id, session_id, period_key, completed_at, count)
+      SELECT ${change.userId}::uuid, sent.*
+      FROM jsonb_to_recordset(${asJson(recitations)})
+        AS sent (id uuid, "sankalpId" uuid, "sessionId" uuid, "periodKey" text, "completedAt" timestamptz, count int)
+      WHERE NOT EXISTS (SELECT FROM undone_recitation WHERE user_id = ${change.userId}::uuid AND id = sent.id)
+      ON CONFLICT DO NOTHING
+      RETURNING id, sankalp_id, session_id, period_key, count
+    ), moved AS (${moveTallies(change)})
+    SELECT id FROM changed`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the ids that were not undone before. */
+export async function undoRecitations(tx: Db, change: Change, ids: string[]): Promise<string[]> {
+  const rows = await rowsOf<{ id: string }>(
+    tx,
+    sql`
+    WITH tombstones AS (
+      INSERT INTO undone_recitation (user_id, id)
+      SELECT ${change.userId}::uuid, id::uuid FROM jsonb_array_elements_text(${asJson(ids)}) AS sent (id)
+      ON CONFLICT DO NOTHING
+      RETURNING id
+    ), changed AS (
+      DELETE FROM recitation WHERE user_id = ${change.userId}::uuid AND id = ANY (ARRAY(SELECT id FROM tombstones))
+      RETURNING sankalp_id, session_id, period_key, -count AS count
+    ), moved AS (${moveTallies(change)})
+    SELECT id FROM tombstones`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function latestRevision(db: Db, userId: string): Promise<number> {
+  const [row] = await db
+    .select({ revision: max(tally.revision) })
+    .from(tally)
+    .where(eq(tally.userId, userId));
+  return row?.revision ?? 0;
+}
+
+export function talliesAfter(db: Db, userId: string, revision: number): Promise<Tally[]> {
+  return db
+    .select({
+      sankalpId: tally.sankalpId,
+      sessionId: tally.sessionId,
+      periodKey: tally.periodKey,
+      count: tally.count,
+    })
+    .from(tally)
+    .where(and(eq(tally.userId, userId), gt(tally.revision, revision)));
+}

@@ -1,0 +1,66 @@
+import { Hono, type Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { etag } from 'hono/etag';
+import type { z } from 'zod';
+import { LIMITS, ROUTE_NAMES, routes, type Route, type RouteName } from '@/lib/contract';
+import { clientAddress } from '../http/client-address';
+import type { ServerEnv } from '../http/env';
+import { authenticate } from '../services/account/sign-in';
+import { uncheckedBatchSchema } from '../services/recitations';
+import { Refusal, refusalOf } from '../services/refusal';
+import type { Services } from '../services/services';
+import { handlers } from './handlers';
+import { describeApi } from './openapi';
+
+function validated(schema: z.ZodType | undefined, value: unknown): unknown {
+  const parsed = schema?.safeParse(value);
+  if (parsed?.error) throw refusalOf(parsed.error);
+  return parsed?.data;
+}
+
+async function jsonBody(context: Context): Promise<unknown> {
+  return context.req.json().catch(() => {
+    throw new Refusal('invalid_request');
+  });
+}
+
+/** Mounts every route of the contract: checks the token, validates the input, and calls the handler. */
+export function api(services: Services, trustedProxies: number): Hono<ServerEnv> {
+  const app = new Hono<ServerEnv>();
+  const limitBody = bodyLimit({
+    maxSize: LIMITS.bodyBytes,
+    onError: () => {
+      throw new Refusal('body_too_large');
+    },
+  });
+
+  function mount(name: RouteName, route: Route): void {
+    const bodySchema = name === 'postRecitations' ? uncheckedBatchSchema : route.body;
+    // `Handlers` ties each handler to its route's schemas, which a loop over the routes cannot express.
+    const handle = handlers[name] as (services: Services, call: unknown) => Promise<object | void>;
+    const shared = route.access === 'public' && route.method === 'GET';
+
+    app.on(route.method, route.path, (context, next) => {
+      context.set('routeName', name);
+      return shared ? etag()(context, next) : limitBody(context, next);
+    });
+    app.on(route.method, route.path, async (context) => {
+      const reply = await handle(services, {
+        caller:
+          route.access === 'user'
+            ? await authenticate(services.auth, context.req.header('authorization'))
+            : null,
+        address: clientAddress(context, trustedProxies),
+        params: validated(route.params, context.req.param()),
+        query: validated(route.query, context.req.query()),
+        body: bodySchema && validated(bodySchema, await jsonBody(context)),
+      });
+      return context.json(reply ?? {}, 200, { 'Cache-Control': shared ? 'no-cache' : 'no-store' });
+    });
+  }
+
+  for (const name of ROUTE_NAMES) mount(name, routes[name]);
+  app.get('/api/openapi.json', (context) => context.json(describeApi()));
+  app.all('/api/*', (context) => context.notFound());
+  return app;
+}

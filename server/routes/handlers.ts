@@ -1,0 +1,62 @@
+import { deleteAccount } from '../services/account/delete-account';
+import { registerDevice } from '../services/account/devices';
+import { mailResetLink, resetPassword } from '../services/account/password-reset';
+import { signIn, signOut, signUp } from '../services/account/sign-in';
+import { listEclipses, listFestivals, listSponsors } from '../services/content/listings';
+import { getChapter, listTexts } from '../services/content/texts';
+import { listFestivalReminders, saveFestivalReminder } from '../services/festival-reminders';
+import { checkHealth } from '../services/health';
+import { readProfile, saveProfile } from '../services/profile';
+import { listReadingPositions, saveReadingPosition } from '../services/reading-positions';
+import { syncRecitations } from '../services/recitations';
+import { syncReminders } from '../services/reminders';
+import { readSankalps, saveSankalp } from '../services/sankalps';
+import { listStreaks } from '../services/streaks';
+import type { Handlers } from './handler';
+
+export const handlers: Handlers = {
+  signUp: (services, { body, address }) => signUp(services, body, address),
+  signIn: (services, { body, address }) => signIn(services, body, address),
+  signOut: ({ db }, { caller }) => signOut(db, caller),
+  forgotPassword: (services, { body, address }) => mailResetLink(services, body, address),
+  resetPassword: (services, { body, address }) => resetPassword(services, body, address),
+  getAccount: async (_services, { caller }) => ({ user: { id: caller.id, email: caller.email } }),
+  deleteAccount: (services, { caller, body, address }) =>
+    deleteAccount(services, caller, body.password, address),
+  putDeviceToken: (services, { caller, body }) => registerDevice(services, caller, body),
+
+  getProfile: async ({ db }, { caller }) => ({ profile: await readProfile(db, caller.id) }),
+  putProfile: async ({ db }, { caller, body }) => ({ profile: await saveProfile(db, caller.id, body) }),
+  listSankalps: async ({ db }, { caller }) => ({ sankalps: await readSankalps(db, caller.id) }),
+  putSankalp: async ({ db }, { caller, body }) => ({ sankalp: await saveSankalp(db, caller.id, body) }),
+  postRecitations: (services, { caller, body }) => syncRecitations(services, caller.id, body),
+  listStreaks: async (services, { caller }) => ({ streaks: await listStreaks(services, caller.id) }),
+  listReadingPositions: async ({ db }, { caller }) => ({
+    positions: await listReadingPositions(db, caller.id),
+  }),
+  putReadingPosition: async ({ db }, { caller, body }) => ({
+    position: await saveReadingPosition(db, caller.id, body),
+  }),
+  listReminders: async (services, { caller }) => ({
+    reminders: await syncReminders(services, caller.id, []),
+  }),
+  putReminders: async (services, { caller, body }) => ({
+    reminders: await syncReminders(services, caller.id, body.reminders),
+  }),
+  listFestivalReminders: async ({ db }, { caller }) => ({
+    festivalReminders: await listFestivalReminders(db, caller.id),
+  }),
+  putFestivalReminder: async ({ db }, { caller, body }) => ({
+    festivalReminder: await saveFestivalReminder(db, caller.id, body),
+  }),
+
+  listTexts: (services, { query }) => listTexts(services, query.edited === 'true'),
+  getChapter: async (services, { params }) => ({
+    chapter: await getChapter(services, params.textId, Number(params.chapter)),
+  }),
+  listFestivals: (services, { query }) => listFestivals(services, query.edited === 'true'),
+  listEclipses: (services, { query }) => listEclipses(services, query.edited === 'true'),
+  listSponsors: async (services) => ({ sponsors: await listSponsors(services) }),
+  getCapabilities: async ({ mailer }) => ({ passwordReset: mailer !== null }),
+  getHealth: (services) => checkHealth(services),
+};

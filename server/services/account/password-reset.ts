@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import { LIMITS, type User } from '@/lib/contract';
+import { authUser, authVerification, userProfile } from '../../db/schema';
+import { describeFailure } from '../../log';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { countAddressAttempt, countAttempt, forgetAttempts } from './attempts';
+import { isAuthError, issueResetToken } from './auth';
+import type { MailLanguage } from './mailer';
+
+async function profileLanguage({ db }: Services, email: string): Promise<MailLanguage> {
+  const [profile] = await db
+    .select({ language: userProfile.uiLanguage })
+    .from(userProfile)
+    .innerJoin(authUser, eq(authUser.id, userProfile.userId))
+    .where(eq(authUser.email, email));
+  return profile?.language ?? 'en';
+}
+
+export async function mailResetLink(
+  services: Services,
+  { email, language }: { email: string; language?: MailLanguage },
+  address: string,
+): Promise<void> {
+  const { mailer, auth, log } = services;
+  if (!mailer) throw new Refusal('reset_unavailable');
+  await countAddressAttempt(services, address);
+  await countAttempt(services, { action: 'reset-mail', email }, LIMITS.resetMailsPerEmail);
+
+  const token = await issueResetToken(auth, email);
+  if (!token) return;
+  await mailer
+    .sendResetLink(email, token, language ?? (await profileLanguage(services, email)))
+    .catch((error: unknown) => {
+      log({ event: 'mail_failed', ...describeFailure(error) });
+      throw new Refusal('unavailable');
+    });
+}
+
+export async function resetPassword(
+  services: Services,
+  { token, password }: { token: string; password: string },
+  address: string,
+): Promise<void> {
+  await countAddressAttempt(services, address);
+  try {
+    await services.auth.api.resetPassword({ body: { token, newPassword: password } });
+  } catch (error) {
+    throw isAuthError(error, 'INVALID_TOKEN', 'USER_NOT_FOUND') ? new Refusal('invalid_reset_token') : error;
+  }
+}
+
+/** Other links that were mailed stop working, and wrong guesses no longer keep the owner out. */
+export async function finishReset(services: Services, user: User): Promise<void> {
+  await services.db.delete(authVerification).where(eq(authVerification.value, user.id));
+  await forgetAttempts(services, user.email);
+}

@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import { and, eq, getTableName, inArray, sql } from 'drizzle-orm';
+import { SEEDING_LOCK, type Db } from '../../db/database';
+import {
+  contentSeed,
+  eclipse,
+  festival,
+  libraryText,
+  textChapter,
+  textLine,
+  type SeededTable,
+} from '../../db/schema';
+import type { ShippedContent, ShippedText } from './shipped';
+
+const hashOf = (row: object): string => createHash('sha256').update(JSON.stringify(row)).digest('base64url');
+
+async function seedTable<Row extends { id: string }>(
+  tx: Db,
+  table: SeededTable,
+  shipped: Row[],
+  insert: (rows: Row[]) => PromiseLike<unknown>,
+): Promise<void> {
+  const tableName = getTableName(table);
+  const ofTable = eq(contentSeed.tableName, tableName);
+  const before = new Map(
+    (await tx.select().from(contentSeed).where(ofTable)).map(({ id, hash }) => [id, hash]),
+  );
+  const now = new Map(shipped.map((row) => [row.id, hashOf(row)]));
+  const changed = [...new Set([...before.keys(), ...now.keys()])].filter(
+    (id) => before.get(id) !== now.get(id),
+  );
+  if (changed.length === 0) return;
+
+  const untouched = await tx
+    .delete(table)
+    .where(and(inArray(table.id, changed), eq(table.revision, 0)))
+    .returning({ id: table.id });
+  const replaced = new Set(untouched.map(({ id }) => id));
+  const remaining = new Set((await tx.select({ id: table.id }).from(table)).map(({ id }) => id));
+  // A row that was shipped before and is gone now was deleted by an editor, and stays deleted.
+  const rows = shipped.filter(({ id }) => replaced.has(id) || !(before.has(id) || remaining.has(id)));
+  if (rows.length > 0) await insert(rows);
+
+  await tx.delete(contentSeed).where(ofTable);
+  if (now.size > 0)
+    await tx.insert(contentSeed).values([...now].map(([id, hash]) => ({ tableName, id, hash })));
+}
+
+async function insertTexts(tx: Db, texts: ShippedText[]): Promise<void> {
+  await tx.insert(libraryText).values(texts.map(({ chapters: _chapters, ...header }) => header));
+  for (const { id: textId, category, chapters } of texts) {
+    for (const { number: chapter, title, lines } of chapters) {
+      if (category === 'paath') await tx.insert(textChapter).values({ textId, chapter, title });
+      await tx
+        .insert(textLine)
+        .values(lines.map((line, index) => ({ ...line, textId, chapter, line: index + 1 })));
+    }
+  }
+}
+
+/**
+ * Brings the content tables to this release: adds, corrects and removes the rows that no editor has touched,
+ * and leaves every other alone. A text and its lines count as one row. With nothing to do, it only reads.
+ */
+export function seedContent(db: Db, { texts, festivals, eclipses }: ShippedContent): Promise<void> {
+  return db.transaction(async (tx) => {
+    // The setting tells the revision triggers that these writes are not an editor's.
+    await tx.execute(
+      sql`SELECT pg_advisory_xact_lock(${SEEDING_LOCK}), set_config('panchang.seeding', 'on', true)`,
+    );
+    await seedTable(tx, libraryText, texts, (rows) => insertTexts(tx, rows));
+    await seedTable(tx, festival, festivals, (rows) => tx.insert(festival).values(rows));
+    await seedTable(tx, eclipse, eclipses, (rows) => tx.insert(eclipse).values(rows));
+  });
+}

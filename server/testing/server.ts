@@ -1,0 +1,26 @@
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import type { Database } from '../db/database';
+import { openPglite } from '../db/embedded/pglite';
+import { openPostgres } from '../db/postgres';
+import { createStandIn, SOURCE_MIGRATIONS, type StandIn, type StandInOptions } from '../stand-in';
+import { createScratchPostgres, TEST_DATABASE_URL } from './scratch-postgres';
+
+/** PostgreSQL when TEST_DATABASE_URL is set, else the embedded database in memory. */
+export async function openTestDatabase(): Promise<Database> {
+  if (!TEST_DATABASE_URL) return openPglite(SOURCE_MIGRATIONS);
+  const { url, drop } = await createScratchPostgres();
+  const { db, close } = await openPostgres(url, SOURCE_MIGRATIONS, () => undefined);
+  return { db, close: () => close().then(drop) };
+}
+
+/** A server for the tests of one file, reset before each. The object is filled in once they start. */
+export function serverForTests(options: StandInOptions = {}): StandIn {
+  const server = {} as StandIn;
+  beforeAll(
+    async () =>
+      void Object.assign(server, await createStandIn({ ...options, database: await openTestDatabase() })),
+  );
+  beforeEach(() => server.reset());
+  afterAll(() => server.close());
+  return server;
+}
