@@ -5,6 +5,7 @@ import { addEclipsesCommand } from './commands/eclipses';
 import { addFestivalsCommand } from './commands/festivals';
 import { addGrahasCommand } from './commands/grahas';
 import { addServeCommand } from './commands/serve';
+import { addTextsCommand } from './commands/texts';
 import { reportFailure } from './output';
 
 const program = new Command('panchang')
@@ -15,6 +16,7 @@ addDayCommand(program);
 addFestivalsCommand(program);
 addEclipsesCommand(program);
 addGrahasCommand(program);
+addTextsCommand(program);
 addServeCommand(program);
 addConsoleCommand(program);
 

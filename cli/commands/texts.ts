@@ -1,0 +1,18 @@
+import type { Command } from 'commander';
+import { jsonOption, type OutputOptions, printResults } from '../output';
+
+export function addTextsCommand(program: Command): void {
+  program
+    .command('texts')
+    .description('list the library, or print texts with their transliteration and meanings')
+    .argument('[ids...]', 'the texts to print in full (default: a list of all, in full with --json)')
+    .addOption(jsonOption())
+    .addHelpText('after', '\nExample:\n  panchang texts hanuman-chalisa')
+    .action(async (ids: string[], options: OutputOptions) => {
+      const { catalogue } = await import('@/content/texts');
+      const { catalogueTable, loadWholeText, textFormat } = await import('../texts-format');
+      if (ids.length === 0 && !options.json) return console.log(catalogueTable(catalogue));
+      const wanted = ids.length > 0 ? ids : catalogue.map(({ id }) => id);
+      printResults(await Promise.all(wanted.map(loadWholeText)), options, textFormat);
+    });
+}
