@@ -12,9 +12,10 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
+/** Holds one secret value: the token, with the user that it belongs to. */
 export interface TokenStore {
   read(): Promise<string | null>;
-  write(authToken: string): Promise<void>;
+  write(secret: string): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -43,6 +44,9 @@ export interface Device {
   languages: readonly string[];
   /** Only a hint for matching a position to a city; it never enters a calculation. */
   timeZone: string | null;
+  /** Whether this build has a Google Maps key for this platform. */
+  hasMapKey: boolean;
+  openUrl(url: string): Promise<unknown>;
   openSystemSettings(): Promise<void>;
   reload(): Promise<void>;
 }
@@ -50,6 +54,46 @@ export interface Device {
 export interface CrashReporter {
   /** Never throws, and settles soon even when the report cannot be delivered. */
   report(error: unknown): Promise<void>;
+}
+
+/** Other tabs of a browser, which share this storage. A phone has none. */
+export interface Tabs {
+  /** Runs the task while no other such task runs, in any tab. */
+  exclusive<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Tells of each key that another tab writes or removes. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+/** A notification, worded and timed. */
+export interface Notice {
+  /** Scheduling an id that is pending replaces it. */
+  id: string;
+  fireAt: number;
+  channel: 'sankalps' | 'festivals';
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+}
+
+/** `unsupported` is the web build, whose reminders ring on the user's phone. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+export interface PushGateway {
+  /** `token` is this install's id; no push vendor issues one. */
+  register(userId: string, token: string): Promise<void>;
+  /** Resolves to the ticket that cancels it. */
+  schedule(notice: Notice): Promise<string>;
+  cancel(ticketId: string): Promise<void>;
+  pending(): Promise<{ id: string; ticketId: string }[]>;
+  permission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Creates or renames the channels that Android lists in its settings. */
+  nameChannels(names: Record<Notice['channel'], string>): Promise<void>;
+  /** While quiet, a notification that arrives over the app goes to the list without a banner or a sound. */
+  setQuiet(quiet: boolean): void;
+  /** Tells of the `path` of each tapped notification, the one that launched the app included. */
+  subscribeToTaps(listener: (path: string) => void): Unsubscribe;
 }
 
 export interface Ports {
@@ -64,4 +108,6 @@ export interface Ports {
   locator: Locator;
   device: Device;
   crashes: CrashReporter;
+  tabs: Tabs;
+  push: PushGateway;
 }
