@@ -5,3 +5,6 @@ export { defaultMonthSystem } from './month-system';
 export { nearestCity } from './nearest-city';
 export { findCity, searchCities } from './search-cities';
 export type { City, PlaceName, Position } from './types';
+export { layOutLocator, type LocatorLayout, type Point } from './locator-layout';
+export { regionAround, type MapRegion } from './map-region';
+export { directionsUrl, findTemples, type NearbyTemple, type Temple, type TempleGroup } from './temples';

@@ -1,0 +1,1 @@
+export { TemplesScreen as default } from '@/components/temples/TemplesScreen';

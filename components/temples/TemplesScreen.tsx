@@ -1,0 +1,104 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useLayout } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { SearchField } from '@/components/ui/SearchField';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import type { NearbyTemple } from '@/lib/places';
+import { useOnline } from '@/lib/state/connection';
+import { useCity } from '@/lib/state/settings';
+import { hasMapKey, loadTemples, useTemples, useWhereabouts } from '@/lib/state/temples';
+import { useLocalizer } from '@/lib/state/wording';
+import { LOCATOR_PINS } from './Locator';
+import { TempleList } from './TempleList';
+import { TempleMap, type MapKind } from './TempleMap';
+import { TempleSheet } from './TempleSheet';
+
+const NO_TEMPLES: NearbyTemple[] = [];
+
+export function TemplesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { tablet } = useLayout();
+  const city = useLocalizer().own(useCity().name);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const { position, located, locating, locate } = useWhereabouts();
+  const { temples, loadFailed } = useTemples(position, query);
+  // The temple outlasts `open` so that the sheet keeps its content while it slides away.
+  const [sheet, setSheet] = useState<{ temple: NearbyTemple; open: boolean } | null>(null);
+  const onlineKind: MapKind = hasMapKey() ? 'google' : 'drawn';
+  const kind = useOnline() ? onlineKind : 'offline';
+
+  function select(temple: NearbyTemple): void {
+    Keyboard.dismiss();
+    setSheet({ temple, open: true });
+  }
+
+  function list(): ReactElement {
+    if (!temples) {
+      const retry = { label: t('common.tryAgain'), onPress: loadTemples };
+      if (loadFailed)
+        return <EmptyState icon="cloud-offline-outline" message={t('temples.loadFailed')} action={retry} />;
+      return <Skeleton rows={4} height={64} />;
+    }
+    if (temples.length === 0) return <EmptyState icon="search-outline" message={t('temples.noneFound')} />;
+    const nearest = located ? t('temples.nearestToYou') : t('temples.nearestTo', { city });
+    return (
+      <TempleList
+        key={query}
+        title={query ? t('temples.found', { count: temples.length }) : nearest}
+        temples={temples}
+        numbered={kind === 'drawn' ? LOCATOR_PINS : 0}
+        onSelect={select}
+      />
+    );
+  }
+
+  return (
+    <Page underTabs>
+      <Text variant="title" role="heading">
+        {t('temples.title')}
+      </Text>
+      <SearchField label={t('temples.search')} value={typed} onChangeText={setTyped} />
+      <View className={tablet ? 'flex-row items-start gap-3' : 'gap-3'}>
+        <View className={tablet ? 'flex-1 gap-3' : 'gap-3'}>
+          {(temples?.length !== 0 || tablet) && (
+            <TempleMap
+              kind={kind}
+              user={position}
+              temples={temples ?? NO_TEMPLES}
+              searching={query !== ''}
+              located={located}
+              onSelect={select}
+            />
+          )}
+          {query === '' && (
+            <Button
+              icon="locate-outline"
+              label={t('temples.useLocation')}
+              busy={locating === 'busy'}
+              onPress={locate}
+            />
+          )}
+          {locating === 'failed' && !located && (
+            <Notice tone="avoid" message={t('temples.noLocation', { city })} />
+          )}
+        </View>
+        <View className={tablet ? 'flex-1' : undefined}>{list()}</View>
+      </View>
+      {sheet && (
+        <TempleSheet
+          key={sheet.temple.id}
+          {...sheet}
+          distanceLabel={located ? t('temples.distanceFromYou') : t('temples.distanceFrom', { city })}
+          onClose={() => setSheet({ ...sheet, open: false })}
+        />
+      )}
+    </Page>
+  );
+}

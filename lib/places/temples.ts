@@ -1,0 +1,69 @@
+import { searchItems, searchKey, type SearchKey } from '@/lib/search';
+import { countryName } from './country-name';
+import { distanceKm } from './distance';
+import type { PlaceName, Position } from './types';
+
+/** What a pilgrim may type for each circuit. Char Dham covers the four of India and the four of Uttarakhand. */
+const GROUP_TERMS = {
+  jyotirlinga: ['Jyotirlinga', 'ज्योतिर्लिंग'],
+  'char-dham': ['Char Dham', 'चार धाम'],
+  'shakti-peetha': ['Shakti Peetha', 'शक्ति पीठ'],
+};
+
+export type TempleGroup = keyof typeof GROUP_TERMS;
+
+export interface Temple extends Position {
+  id: string;
+  name: Required<PlaceName>;
+  town: Required<PlaceName>;
+  region: Required<PlaceName> | null;
+  /** ISO 3166-1 alpha-2. */
+  country: string;
+  groups: TempleGroup[];
+  /** For search only: popular names, the town's former names, the metropolis that a suburb belongs to. */
+  otherNames: string[];
+}
+
+export interface NearbyTemple extends Temple {
+  /** In a straight line. */
+  distanceKm: number;
+}
+
+const keys = new WeakMap<Temple, SearchKey>();
+
+function keyOf(temple: Temple): SearchKey {
+  let key = keys.get(temple);
+  if (!key) {
+    const { name, town, region, country, groups, otherNames } = temple;
+    key = searchKey([
+      ...[name, town, region, countryName(country)].flatMap((part) => (part ? [part.en, part.hi] : [])),
+      ...groups.flatMap((group) => GROUP_TERMS[group]),
+      ...otherNames,
+    ]);
+    keys.set(temple, key);
+  }
+  return key;
+}
+
+/**
+ * The temples that match what is typed, by name, town, state, country or circuit, in either script: the best
+ * match first, then the nearest. With nothing typed, every temple from the nearest.
+ */
+export function findTemples(temples: readonly Temple[], from: Position, typed = ''): NearbyTemple[] {
+  const byDistance = temples
+    .map((temple) => ({ temple, km: distanceKm(from, temple) }))
+    .sort((a, b) => a.km - b.km);
+  return searchItems(byDistance, typed, ({ temple }) => keyOf(temple)).map(({ temple, km }) => ({
+    ...temple,
+    distanceKm: km,
+  }));
+}
+
+/** A link that the system opens in its maps app. It names the temple, since our pin may be some way off its gate. */
+export function directionsUrl({ name, town, region, country }: Temple, maps: 'apple' | 'google'): string {
+  const parts = new Set([name.en, town.en, region?.en ?? town.en, countryName(country).en]);
+  const destination = encodeURIComponent([...parts].join(', '));
+  return maps === 'apple'
+    ? `https://maps.apple.com/?daddr=${destination}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
+}
