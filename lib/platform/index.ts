@@ -9,7 +9,9 @@ import type { Device, Ports } from '@/lib/client/ports';
 import { apiUrl, hasMapKey } from './config';
 import { crashReporter } from './crash-reporter';
 import { locator } from './locator';
+import { pushGateway } from './push-gateway';
 import { connectivity, lifecycle } from './signals';
+import { tabs } from './tabs';
 import { tokenStore } from './token-store';
 
 const device: Device = {
@@ -34,4 +36,6 @@ export const devicePorts: Ports = {
   locator,
   device,
   crashes: crashReporter,
+  tabs,
+  push: pushGateway,
 };

@@ -1,0 +1,22 @@
+import '../global.css';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { AppFrame } from '@/components/shell/AppFrame';
+import { AppStack } from '@/components/shell/AppStack';
+import { useStartUp } from '@/components/shell/use-start-up';
+import { devicePorts } from '@/lib/platform';
+import { providePorts } from '@/lib/state/runtime';
+
+export { RecoveryScreen as ErrorBoundary } from '@/components/recovery/RecoveryScreen';
+
+providePorts(devicePorts);
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const ready = useStartUp();
+  return ready ? (
+    <AppFrame>
+      <AppStack />
+    </AppFrame>
+  ) : null;
+}

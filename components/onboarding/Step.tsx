@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Image, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import mark from '@/assets/icons/mark.png';
+import { hero } from '@/assets/palette';
+import { HeroBackdrop } from '@/components/ui/Backdrops';
+import { Footer } from '@/components/ui/Footer';
+import { usePageStyle } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+
+interface StepProps {
+  title: string;
+  message: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** One step of onboarding under its gradient band. */
+export function Step({ title, message, footer, children }: StepProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const page = usePageStyle({ reading: true });
+  return (
+    <View className="flex-1" style={{ paddingTop: top }}>
+      <ScrollView tabIndex={0} contentContainerStyle={page}>
+        <HeroBackdrop className="items-center gap-1 px-4 py-6">
+          <Image source={mark} alt="" aria-hidden style={{ width: 64, height: 64 }} />
+          <Text
+            variant="hero"
+            role="heading"
+            color={hero.text}
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
+            {title}
+          </Text>
+          <Text color={hero.quiet} className="max-w-full text-center">
+            {message}
+          </Text>
+        </HeroBackdrop>
+        {children}
+      </ScrollView>
+      <Footer>{footer}</Footer>
+    </View>
+  );
+}

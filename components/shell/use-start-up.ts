@@ -1,0 +1,34 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { interfaceFonts } from '@/assets/fonts';
+import { iconFont } from '@/components/ui/Icon';
+import { noteGoodStart, reportError } from '@/lib/state/recovery';
+import { startUp } from '@/lib/state/start-up';
+
+/** A start that lasts this long was a good one. */
+const SETTLED_MS = 3000;
+
+/** True once the fonts and the stored data are loaded. A failure is thrown to the root's error boundary. */
+export function useStartUp(): boolean {
+  const [outcome, setOutcome] = useState<'loading' | 'ready' | { error: unknown }>('loading');
+
+  useEffect(() => {
+    // The system's fonts are better than no panchang.
+    const fonts = loadFonts({ ...interfaceFonts, ...iconFont }).catch(reportError);
+    Promise.all([startUp(), fonts]).then(
+      () => setOutcome('ready'),
+      (error: unknown) => setOutcome({ error }),
+    );
+  }, []);
+
+  useEffect(() => {
+    if (outcome !== 'ready') return;
+    hideSplash();
+    const timer = setTimeout(noteGoodStart, SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [outcome]);
+
+  if (typeof outcome === 'object') throw outcome.error;
+  return outcome === 'ready';
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DateCityRow } from '@/components/date-city/DateCityRow';
+import { MonthGrid } from '@/components/date-city/MonthGrid';
+import { Card } from '@/components/ui/Card';
+import { useLayout } from '@/components/ui/layout';
+import { Page } from '@/components/ui/Page';
+import { panchangDay } from '@/lib/panchang';
+import { useCity } from '@/lib/state/settings';
+import { useViewedDate } from '@/lib/state/viewed-date';
+import { AuspiciousCard } from './AuspiciousCard';
+import { BeforeSunrise } from './BeforeSunrise';
+import { Hero } from './Hero';
+import { LimbTiles } from './LimbTiles';
+import { RahuKaalTile } from './RahuKaalTile';
+import { RiseAndSet } from './RiseAndSet';
+
+export function TodayScreen(): ReactElement {
+  const { desktop } = useLayout();
+  const [date, view] = useViewedDate();
+  const day = panchangDay(useCity(), date);
+
+  const almanac = (
+    <>
+      <Hero day={day} />
+      <RiseAndSet day={day} body="sun" />
+      <RahuKaalTile day={day} />
+      <BeforeSunrise day={day} />
+      <LimbTiles day={day} />
+      <RiseAndSet day={day} body="moon" />
+    </>
+  );
+  const planning = (
+    <>
+      <AuspiciousCard day={day} />
+    </>
+  );
+
+  return (
+    <Page underTabs>
+      <DateCityRow date={date} onDate={view} />
+      {desktop ? (
+        <View className="flex-row items-start gap-4">
+          <View className="flex-1 gap-3">
+            <Card flush>
+              <MonthGrid date={date} onDate={view} />
+            </Card>
+            {planning}
+          </View>
+          <View className="w-90 gap-3">{almanac}</View>
+        </View>
+      ) : (
+        <View className="gap-3">
+          {almanac}
+          {planning}
+        </View>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { fontFamilies } from '@/assets/fonts';
+import type { ColorName } from '@/assets/palette';
+import { browserTextScale } from './layout';
+import { useColors } from './Theme';
+
+/** Devanagari marks reach 0.90 em above the baseline and 0.39 em below, hence the tall lines. */
+const VARIANTS = {
+  hero: { size: 32, line: 48, weight: 'bold' },
+  title: { size: 20, line: 30, weight: 'bold' },
+  heading: { size: 16, line: 24, weight: 'semibold' },
+  body: { size: 16, line: 24, weight: 'regular' },
+  secondary: { size: 14, line: 21, weight: 'regular' },
+  caption: { size: 12, line: 18, weight: 'regular' },
+  tab: { size: 11, line: 16, weight: 'semibold' },
+  verse: { size: 22, line: 38, weight: 'regular' },
+  translit: { size: 18, line: 29, weight: 'regular' },
+} as const;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: ColorName;
+  /** A palette colour that no theme changes, for text on the hero or the night stage. */
+  color?: string;
+  weight?: keyof typeof fontFamilies;
+  /** Multiplies the variant's size and line height. */
+  scale?: number;
+}
+
+/** All text goes through here, so that family, size, line height and colour are set once. */
+export function Text({
+  variant = 'body',
+  tone = 'body',
+  color,
+  weight,
+  scale = 1,
+  style,
+  allowFontScaling = variant !== 'tab',
+  maxFontSizeMultiplier,
+  ...rest
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const type = VARIANTS[variant];
+  const factor =
+    scale * (allowFontScaling ? Math.min(browserTextScale, maxFontSizeMultiplier ?? Infinity) : 1);
+  return (
+    <NativeText
+      {...rest}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        {
+          fontFamily: fontFamilies[weight ?? type.weight],
+          fontSize: type.size * factor,
+          lineHeight: Math.round(type.line * factor),
+          color: color ?? colors[tone],
+          paddingTop: Platform.OS === 'ios' ? 2 : 0,
+        },
+        style,
+      ]}
+    />
+  );
+}

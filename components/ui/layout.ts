@@ -1,0 +1,39 @@
+import { Platform, useWindowDimensions } from 'react-native';
+
+export const TOUCH_TARGET = 44;
+export const TAB_BAR_HEIGHT = 56;
+export const PAGE_WIDTH = 1400;
+export const READING_WIDTH = 680;
+
+/** The browser's text size setting, which pixel sizes would ignore. Phones scale text by themselves. */
+export const browserTextScale =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+
+export interface Layout {
+  width: number;
+  height: number;
+  /** The user's text size, 1 being the default. */
+  textScale: number;
+  /** Under 360 wide. */
+  narrow: boolean;
+  /** Text is so large for this screen that side-by-side blocks must stack. */
+  cramped: boolean;
+  /** From 768: two-column lists and centred dialogs. */
+  tablet: boolean;
+  /** From 992: a main column and a side column. */
+  desktop: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const textScale = fontScale * browserTextScale;
+  return {
+    width,
+    height,
+    textScale,
+    narrow: width < 360,
+    cramped: width / textScale < 280,
+    tablet: width >= 768,
+    desktop: width >= 992,
+  };
+}

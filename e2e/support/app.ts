@@ -1,0 +1,17 @@
+import { storedSettings } from '@/lib/state/testing/stored-settings';
+
+/** A Friday morning in New Delhi. */
+export const FRIDAY = '2025-03-14T09:00:00+05:30';
+
+/**
+ * Opens `path` as a user who has been through onboarding, with the clock running from `now`.
+ * Other options are settings: `language`, `city` (null for a first launch), `contentLanguage`…
+ */
+export async function openApp(page, path = '/', { now = FRIDAY, ...settings } = {}) {
+  await page.clock.install({ time: new Date(now) });
+  await page.addInitScript((stored) => {
+    if (localStorage.length === 0) localStorage.setItem('settings', stored);
+  }, storedSettings(settings));
+  await page.goto(path);
+  await page.getByRole('button').first().waitFor();
+}

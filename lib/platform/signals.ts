@@ -1,0 +1,23 @@
+import * as Network from 'expo-network';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { Connectivity, Lifecycle } from '@/lib/client/ports';
+
+export const connectivity: Connectivity = {
+  isOnline: async () => (await Network.getNetworkStateAsync()).isConnected !== false,
+  subscribe(listener) {
+    const subscription = Network.addNetworkStateListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    return () => subscription.remove();
+  },
+};
+
+const isForeground = (state: AppStateStatus): boolean => state !== 'background' && state !== 'inactive';
+
+export const lifecycle: Lifecycle = {
+  isForeground: () => isForeground(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => listener(isForeground(state)));
+    return () => subscription.remove();
+  },
+};

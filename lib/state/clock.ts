@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+import { dateAt, MINUTE_MS, type CivilDate } from '@/lib/time';
+import { ports } from './runtime';
+import { useCity } from './settings';
+
+const useClock = create<{ now: number }>(() => ({ now: 0 }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function tick(): void {
+  const now = ports().clock.now();
+  useClock.setState({ now });
+  clearTimeout(timer);
+  timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
+}
+
+/** Ticks on each minute, and on return to the foreground, since timers sleep with the app. */
+export function startClock(): void {
+  tick();
+  ports().lifecycle.subscribe((foreground) => foreground && tick());
+}
+
+/** The time, to the minute. Only what shows it should ask, as it renders again on each tick. */
+export function useNow(): number {
+  return useClock((clock) => clock.now);
+}
+
+/** Today's date in the user's city. */
+export function useToday(): CivilDate {
+  const { tz } = useCity();
+  return useClock((clock) => dateAt(clock.now, tz));
+}

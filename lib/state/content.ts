@@ -1,0 +1,87 @@
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import axios from 'axios';
+import type { z } from 'zod';
+import { pathOf, type Route } from '@/lib/contract';
+import { MINUTE_MS } from '@/lib/time';
+import { ports } from './runtime';
+
+/** Each reply is kept in storage, and shown from there while the backend is asked again. */
+const { persisterFn } = experimental_createQueryPersister({
+  storage: {
+    getItem: (key) => ports().storage.getItem(key),
+    setItem: (key, value) => ports().storage.setItem(key, value),
+    removeItem: (key) => ports().storage.removeItem(key),
+  },
+  prefix: 'cache:content',
+  maxAge: Infinity,
+  refetchOnRestore: 'always',
+});
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'offlineFirst', gcTime: Infinity, retry: 1 },
+  },
+});
+
+export function startContent(): void {
+  const { connectivity, lifecycle } = ports();
+  onlineManager.setEventListener(connectivity.subscribe);
+  focusManager.setEventListener(lifecycle.subscribe);
+}
+
+/** A query for something that ships with the app but is loaded on demand, by `import()`. */
+export function bundledQuery<Data>(
+  key: readonly (string | number)[],
+  load: () => Promise<Data>,
+): UseQueryOptions<Data> {
+  return {
+    queryKey: ['bundled', ...key],
+    queryFn: load,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+    structuralSharing: false,
+  };
+}
+
+/** What editors have published at a public route. `data` is undefined until there is a copy, cached or fresh. */
+export function useContent<Published extends Route>(
+  route: Published,
+  values?: Parameters<typeof pathOf>[1],
+  enabled = true,
+): UseQueryResult<z.infer<Published['reply']>> {
+  const path = pathOf(route, values);
+  return useQuery(
+    {
+      queryKey: [path],
+      queryFn: async () =>
+        route.reply.parse((await axios.get(ports().apiUrl + path, { timeout: 20_000 })).data) as z.infer<
+          Published['reply']
+        >,
+      persister: persisterFn,
+      staleTime: 15 * MINUTE_MS,
+      enabled,
+    },
+    queryClient,
+  );
+}
+
+/** The bundled rows, with editors' rows in place of or after them, less those that editors withdrew. */
+export function withPublished<Row extends { id: string }>(
+  bundled: readonly Row[],
+  published: readonly Row[] = [],
+  withdrawn: readonly string[] = [],
+): readonly Row[] {
+  if (published.length + withdrawn.length === 0) return bundled;
+  const rows = new Map([...bundled, ...published].map((row) => [row.id, row]));
+  for (const id of withdrawn) rows.delete(id);
+  return [...rows.values()];
+}

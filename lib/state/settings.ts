@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { citySchema, profileSchema } from '@/lib/contract';
+import type { MonthSystem } from '@/lib/panchang';
+import { defaultMonthSystem, type City } from '@/lib/places';
+import { i18n } from '@/lib/wording/i18n';
+import { isUiLanguage, type UiLanguage } from '@/lib/wording/languages';
+import { ports } from './runtime';
+import { readStored, writeStored } from './stored';
+
+const KEY = 'settings';
+
+const settingsSchema = profileSchema.extend({
+  version: z.literal(1),
+  /** Null until onboarding ends. */
+  city: citySchema.nullable(),
+  /** Epoch ms of the last change to anything that follows the account. */
+  updatedAt: z.number(),
+  /** Stays on this device. */
+  appearance: z.enum(['system', 'light', 'dark']),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const DEFAULTS: Settings = {
+  version: 1,
+  uiLanguage: 'en',
+  contentLanguage: 'en',
+  monthSystem: null,
+  ekadashiTradition: 'smarta',
+  city: null,
+  updatedAt: 0,
+  appearance: 'system',
+};
+
+export const useSettings = create<Settings>(() => DEFAULTS);
+
+function apply(change: Partial<Settings>): void {
+  useSettings.setState(change);
+  const { uiLanguage } = useSettings.getState();
+  if (i18n.language !== uiLanguage) void i18n.changeLanguage(uiLanguage);
+}
+
+export async function loadSettings(): Promise<void> {
+  const suggested = ports().device.languages.find(isUiLanguage) ?? DEFAULTS.uiLanguage;
+  apply(
+    (await readStored(KEY, settingsSchema)) ?? {
+      ...DEFAULTS,
+      uiLanguage: suggested,
+      contentLanguage: suggested,
+    },
+  );
+}
+
+/** Saves a change. It counts as the latest edit of the profile, unless it brings its own `updatedAt`. */
+export function changeSettings(change: Partial<Settings>): void {
+  apply({ updatedAt: ports().clock.now(), ...change });
+  writeStored(KEY, useSettings.getState());
+}
+
+export function setAppearance(appearance: Settings['appearance']): void {
+  changeSettings({ appearance, updatedAt: useSettings.getState().updatedAt });
+}
+
+/** Calendar names switch too, unless the user reads them in another language. */
+export function setUiLanguage(uiLanguage: UiLanguage): void {
+  const before = useSettings.getState();
+  changeSettings({
+    uiLanguage,
+    ...(before.contentLanguage === before.uiLanguage && { contentLanguage: uiLanguage }),
+  });
+}
+
+/** For every screen after onboarding, which cannot be reached without a city. */
+export function useCity(): City {
+  const city = useSettings((settings) => settings.city);
+  if (!city) throw new Error('No city is chosen yet');
+  return city;
+}
+
+export function useMonthSystem(): MonthSystem {
+  const city = useCity();
+  return useSettings((settings) => settings.monthSystem) ?? defaultMonthSystem(city);
+}

@@ -1,0 +1,12 @@
+import { startClock } from './clock';
+import { startContent } from './content';
+import { loadSettings } from './settings';
+import { startPractice } from './start-practice';
+
+/** Loads what is stored on the device. It never waits for the network; a failure leads to Recovery. */
+export async function startUp(): Promise<void> {
+  startClock();
+  startContent();
+  await loadSettings();
+  await startPractice();
+}

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dateWording, type DateWording } from '@/lib/wording/dates';
+import { translationOf, type Localized } from '@/lib/wording/languages';
+import { useCity, useSettings } from './settings';
+
+/** Dates and times in the interface language, on the city's clock. */
+export function useDates(): DateWording {
+  const { t } = useTranslation();
+  const { tz } = useCity();
+  return useMemo(() => dateWording(t, tz), [t, tz]);
+}
+
+export interface Localizer {
+  /** The text in the interface language. */
+  own(text: Localized): string;
+  /** The same in the other script, or null when it has no such form. Show it with `SecondScript`. */
+  second(text: Localized): string | null;
+}
+
+/** For data that carries its own translations, such as titles and place names. */
+export function useLocalizer(): Localizer {
+  const language = useSettings((settings) => settings.uiLanguage);
+  return useMemo(
+    () => ({
+      own: (text) => translationOf(text, language) ?? text.en,
+      second: (text) => (language === 'en' ? text.hi : translationOf(text, language) && text.en) ?? null,
+    }),
+    [language],
+  );
+}
