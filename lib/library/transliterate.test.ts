@@ -32,6 +32,15 @@ describe('transliterate', () => {
     expect(transliterate('अधरं मधुरं', 'sa')).toBe('Adharam madhuram');
   });
 
+  it('tells a Sanskrit ending from a nasal vowel', () => {
+    expect(transliterate('सुंदरं महँ काँपै', 'awa')).toBe('Sundaram mahan kanpai');
+  });
+
+  it('capitalises names with their endings, and sets Shri apart', () => {
+    expect(transliterate('कहि श्रीरघुबीर हनुमाना रामहि', 'awa')).toBe('Kahi Shri Raghubir Hanumana Ramahi');
+    expect(transliterate('वन्दे रामं', 'sa')).toBe('Vande Ramam');
+  });
+
   it('sounds ज्ञ as each language does', () => {
     const spelled = ['hi', 'sa', 'mr', 'gu'].map((language) => transliterate('ज्ञान', language));
     expect(spelled).toEqual(['Gyan', 'Jnana', 'Dnyan', 'Gnan']);

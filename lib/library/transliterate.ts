@@ -10,17 +10,20 @@ const WORD = /[\u0900-\u094f\u0951-\u0963]+/g;
 const capitalise = (text: string): string => text.replace(/[a-z]/i, (letter) => letter.toUpperCase());
 
 function spellWord(word: string, language: string): string {
-  if (language === 'sa') return spell(syllablesOf(word), language);
-  return EXCEPTIONS[word] ?? spell(dropSilentA(syllablesOf(word), language === 'awa'), language);
+  const isSpoken = language !== 'sa';
+  const exception = isSpoken ? EXCEPTIONS[word] : undefined;
+  if (exception) return exception;
+  const honoured = /^श्री(..+)/.exec(word)?.[1];
+  if (honoured && isName(honoured, language)) return `Shri ${spellWord(honoured, language)}`;
+  const written = syllablesOf(word);
+  const spelled = spell(isSpoken ? dropSilentA(written, language === 'awa') : written, language);
+  return isName(word, language) ? capitalise(spelled) : spelled;
 }
 
 function transliterateRow(row: string, language: string): string {
   const roman = row
     .replace(/\u200c|\u200d/g, '')
-    .replace(WORD, (word) => {
-      const spelled = spellWord(word, language);
-      return isName(word, language) ? capitalise(spelled) : spelled;
-    })
+    .replace(WORD, (word) => spellWord(word, language))
     .replace(/ॐ/g, 'Om ')
     .replace(/[^ -~]/g, ' ') // dandas and verse numbers
     .replace(/ +/g, ' ')

@@ -1,15 +1,35 @@
-/**
- * Words of the spoken languages that the rules would misspell: familiar spellings first, then compounds,
- * whose joins the rules cannot see. Sanskrit is spelled by rule alone.
- */
-export const EXCEPTIONS: Record<string, string | undefined> = {
-  जय: 'jai',
-  में: 'mein',
-  मैंने: 'maine',
-  दुःख: 'dukh',
+import { table } from './table';
 
+const FAMILIAR = `
+  जय jai  में mein  मैंने maine  दुःख dukh  स्वामी swami  भक्त bhakt  कष्ट kasht  दुष्ट dusht  आरति aarti
+  भई bhayi  गई gayi  दई dayi  ह्रीं hreem  हुं hum  संवत samvat  संवत् samvat  चाँदनी chandni`;
+
+/** Words that would be misread with a single vowel: दीन is not दिन, and जाई is not जय. */
+const LONG_VOWELS = `
+  दीन deen  दीप deep  बीत beet  जीत jeet  मीन meen  कीट keet  सीस sees  शीश sheesh  भीर bheer  पीर peer
+  दूत doot  भूत bhoot  रूप roop  धूप dhoop  फूल phool  मूल mool  भूल bhool  चूक chook  सूर soor
+  पाठ paath  पाप paap  पान paan  बाण baan  बान baan  बाल baal  काल kaal  मात maat  तात taat  सात saat
+  जाई jaai  जाइ jaai  लाई laai  नाई naai  गाई gaai  पाई paai  माई maai  खाई khaai  छाई chhaai`;
+
+const NAMES = `
+  रामचंद्र Ramchandra  रामचन्द्र Ramchandra  दशरथ Dashrath  बजरंग Bajrang  बजरंगी Bajrangi
+  पवनसुत Pavansut  पवनतनय Pavantanay  केसरीनंदन Kesarinandan  गनपति Ganpati  तुलसिदास Tulsidas
+  ओंकारा Omkara  पारवती Parvati  द्रौपदी Draupadi  नरसिंह Narsingh  रमा Ramaa  हिंगलाज Hinglaj
+  कुंजबिहारी Kunjbihari  नंदलाला Nandlala  सीय Siya  गौरीकुमरा Gaurikumara  नरसैंयो Narsaiyo  भरता bharta`;
+
+/** The rules cannot see where the parts of a compound join. */
+const COMPOUNDS = `
+  दुखहर्ता dukhharta  दुखहारी dukhhari  दीनदयाला deendayala  दीनबंधु deenbandhu  दीनबन्धु deenbandhu
+  नागफनी nagphani  गजबदन gajbadan  चन्द्रवदन chandravadan  जगजननी jagjanani  जननी janani  जगबंदन jagbandan
+  त्रयोदशी trayodashi  नौलखा naulakha  प्रकटी prakati  पारब्रह्म parbrahma  प्रणवाक्षर pranavakshar
+  संतजन santjan  परमपद parampad  सुरपुर surpur  लटपटाय latpatay  भयहीन bhayhin  शरणागत sharanagat
+  आनँदकंद aanandkand  परदुःखे pardukhe  रामनामशुं Ramnamshun  मुक्ताफळांची muktaphalanchi
+  रत्नखचित ratnakhachit  हिरेजडित hirejadit  कुंकुमकेशरा kunkumkeshara  घागरिया ghagariya  सदना sadana
+  महिषासुरमथनी Mahishasurmathani  संजीवनी sanjivani  त्रिभुवनभुवनी tribhuvanbhuvani  तुजऐसी tuj-aisi
+  जन्ममरणाते janmamaranate  प्रसन्नवदने prasannavadane  क्लेशांपासुनि kleshanpasuni`;
+
+/** Spellings, capitals included, that replace the rules in the spoken languages. Sanskrit needs none. */
+export const EXCEPTIONS: Record<string, string | undefined> = {
+  ...table([FAMILIAR, LONG_VOWELS, NAMES, COMPOUNDS].join(' ')),
   श्रीगुरु: 'Shri Guru',
-  श्रीरघुबीर: 'Shri Raghubir',
-  पवनसुत: 'Pavansut',
-  पवनतनय: 'Pavantanay',
 };

@@ -1,11 +1,5 @@
-import type { Syllable } from './syllables';
-
-/** Reads "क k ख kh" as { क: 'k', ख: 'kh' }. */
-function table(pairs: string): Record<string, string | undefined> {
-  return Object.fromEntries(
-    [...pairs.matchAll(/(\S+)\s+(\S+)/g)].map(([, letter, roman]) => [letter, roman]),
-  );
-}
+import { INHERENT, type Syllable } from './syllables';
+import { table } from './table';
 
 const CONSONANTS = table(`
   क k   ख kh   ग g   घ gh   ङ n
@@ -38,9 +32,11 @@ function spellVowel({ consonants, vowel }: Syllable, index: number, language: st
   return VOWELS[vowel] ?? '';
 }
 
-function spellNasal(next: Syllable | undefined, language: string): string {
-  const isLabial = next ? /^[पफबभम]/.test(next.consonants.join('')) : language === 'sa';
-  return isLabial ? 'm' : 'n';
+function spellNasal({ nasal, vowel }: Syllable, next: Syllable | undefined, language: string): string {
+  if (nasal !== 'anusvara') return nasal ? 'n' : '';
+  if (next) return /^[पफबभम]/.test(next.consonants.join('')) ? 'm' : 'n';
+  // A final अं is a Sanskrit ending in any language: svayam, sundaram.
+  return language === 'sa' || vowel === INHERENT ? 'm' : 'n';
 }
 
 /** Spells a word in lower-case ASCII. */
@@ -50,7 +46,7 @@ export function spell(word: Syllable[], language: string): string {
       (syllable, index) =>
         spellConsonants(syllable, language) +
         spellVowel(syllable, index, language) +
-        (syllable.nasal ? spellNasal(word[index + 1], language) : '') +
+        spellNasal(syllable, word[index + 1], language) +
         (syllable.visarga ? 'h' : ''),
     )
     .join('');

@@ -1,0 +1,32 @@
+import { describe, expect, it } from 'vitest';
+
+import { translitOf } from '@/lib/library';
+
+import { catalogue, loadChapter } from '.';
+
+const rowCount = (text: string): number => text.split('\n').length;
+
+describe('the shipped library', () => {
+  it.each(catalogue)('loads $id whole, with a plain transliteration row for row', async (text) => {
+    for (const { number, lineCount } of text.chapters) {
+      const lines = (await loadChapter(text.id, number))?.lines ?? [];
+      expect(lines).toHaveLength(lineCount);
+      for (const line of lines) {
+        const translit = translitOf(line, text.language);
+        expect(translit).toMatch(/^[ -~]+(\n[ -~]+)*$/);
+        expect(rowCount(translit)).toBe(rowCount(line.devanagari));
+      }
+    }
+  });
+
+  it('has the forty chaupais and three dohas of the Hanuman Chalisa', async () => {
+    const lines = (await loadChapter('hanuman-chalisa', 1))?.lines;
+    expect(lines).toHaveLength(43);
+    expect(lines?.[2]?.devanagari).toBe('जय हनुमान ज्ञान गुन सागर ।\nजय कपीस तिहुँ लोक उजागर ॥');
+  });
+
+  it('answers null for a text or chapter that it does not ship', async () => {
+    expect(await loadChapter('hanuman-chalisa', 2)).toBeNull();
+    expect(await loadChapter('no-such-text', 1)).toBeNull();
+  });
+});
