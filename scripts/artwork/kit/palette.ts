@@ -18,6 +18,13 @@ export const SKIN = {
   coral: ['#fbbf8c', '#dc7040', '#772410'],
   ash: ['#c2dcee', '#6896c2', '#203c62'],
   blue: ['#8cc4ec', '#4580c4', '#14285a'],
+  sindoor: ['#fba25a', '#d9541a', '#6e1f08'],
+  fair: ['#fde8c8', '#e5ae80', '#84482a'],
+  rosy: ['#fccfa4', '#e08a5c', '#7c3018'],
+  redGold: ['#fcc47c', '#dd7430', '#74280c'],
+  pearl: ['#fdf6ee', '#cdbfd0', '#5c5078'],
+  tan: ['#e6b080', '#b06c3c', '#582a10'],
+  midnight: ['#485e9e', '#1c2556', '#0a0e2c'],
 } satisfies Record<string, Material>;
 
 export const CLOTH = {
@@ -27,6 +34,8 @@ export const CLOTH = {
   tiger: ['#f2a93b', '#c2620c', '#55280a'],
   green: ['#1b9472', '#0a5548', '#052e28'],
   ivory: ['#fffaf0', '#d9c49c', '#6f5630'],
+  blue: ['#3566c0', '#16307c', '#0a1644'],
+  white: ['#ffffff', '#c4cfe2', '#55658a'],
   hair: ['#2c2226', '#140f12', '#0b0809'],
 } satisfies Record<string, Material>;
 

@@ -1,22 +1,19 @@
 // Lakshmi: four arms, two lotuses, abhaya, and coins flowing from the giving hand.
-import { sym } from '../kit/draw/curves';
 import { picture } from '../kit/draw/definitions';
-import { band } from '../kit/draw/goldwork';
-import { join, type Markup, times } from '../kit/draw/lists';
-import { brush, dot, form } from '../kit/draw/marks';
-import { scatter } from '../kit/draw/patterns';
-import { at, both, fade } from '../kit/draw/placement';
-import { arm, type ArmStyle, rearArm } from '../kit/figure/arms';
-import { BUTI, sash } from '../kit/figure/cloth';
+import { join, type Markup } from '../kit/draw/lists';
+import { dot } from '../kit/draw/marks';
+import { at } from '../kit/draw/placement';
+import { arm, rearArm } from '../kit/figure/arms';
+import { femaleBody, sleeved } from '../kit/figure/bodies';
 import { crown, earrings } from '../kit/figure/crowns';
+import { pallu, veil } from '../kit/figure/dress';
 import { face } from '../kit/figure/face';
 import { hairline, longHair } from '../kit/figure/hair';
 import { openHand, pinchingHand } from '../kit/figure/hands';
 import { belt, collar, FLOWER, garland, necklace } from '../kit/figure/jewels';
 import { crossedLegs } from '../kit/figure/legs';
 import { bindi } from '../kit/figure/tilaks';
-import { throat, TORSO } from '../kit/figure/torsos';
-import { CLOTH, GOLD, GROUND, IVORY, RUBY, SKIN } from '../kit/palette';
+import { CLOTH, GOLD, GROUND, IVORY, SKIN } from '../kit/palette';
 import { lotusSeat } from '../kit/setting/seats';
 import { halo, shrine } from '../kit/setting/shrine';
 import { lotus } from '../kit/things/lotus';
@@ -26,7 +23,7 @@ function figure(): string {
   const skin = SKIN.golden;
   const sari = CLOTH.red;
   const head = (...parts: Markup[]): string => at(0, 266, parts, { size: 1.06 });
-  const slender: ArmStyle = { girth: 0.86, sleeve: CLOTH.green, handSize: 0.98 };
+  const slender = sleeved(CLOTH.green);
   const bloom = pinchingHand(skin, lotus());
   const right = arm(
     [
@@ -46,12 +43,10 @@ function figure(): string {
     { art: openHand(skin), turn: 152, flip: true },
     slender,
   );
-  const pallu =
-    'M34,356 L72,364 C82,392 72,440 54,470 C50,480 48,490 49,500 C20,520 0,526 -56,532 C-50,514 -47,500 -48,484 C-52,466 -58,458 -60,448 C-22,436 20,402 34,356 Z';
+
   const { jasmine, rose } = FLOWER;
   return join(
-    // The veil falls from the crown, behind both shoulders.
-    both(sash('M44,214 C84,250 78,330 100,400 C118,460 100,520 128,580', [12, 15, 18, 22, 26], CLOTH.rose)),
+    veil(CLOTH.rose),
     head(longHair()),
     rearArm(
       skin,
@@ -73,29 +68,9 @@ function figure(): string {
       { art: bloom, turn: 12, flip: true },
       slender,
     ),
-    form([TORSO.female, ...right.parts, ...left.parts], skin),
-    throat(skin),
-    form(
-      [sym('M0,404 C20,402 38,384 42,359 L70,367 C84,386 72,406 69,426 C67,446 52,462 45,486 L0,490')],
-      CLOTH.green,
-      12,
-    ),
-    right.dress,
-    left.dress,
+    femaleBody(skin, [right, left], CLOTH.green),
     crossedLegs(skin, sari),
-    form([pallu, sym('M0,480 L48,486 C48,508 58,520 66,540 L0,552')], sari, 12),
-    scatter(pallu, 19, BUTI),
-    fade(
-      0.5,
-      times(3, (i) =>
-        brush(
-          `M${46 + i * 9},366 C${44 + i * 12},${414 + i * 8} ${4 + i * 14},${452 + i * 16} -46,${472 + i * 18}`,
-          2,
-          sari[2],
-        ),
-      ),
-    ),
-    band('M36,358 C22,402 -22,436 -58,449', 8, RUBY),
+    pallu(sari),
     belt(62, 528),
     collar(),
     necklace(432),

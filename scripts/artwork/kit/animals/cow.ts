@@ -1,4 +1,4 @@
-// Krishna's companion.
+// Cattle.
 import { type Point, sym } from '../draw/curves';
 import { band, beads, gem, gilt, GILT, leafGem, petal } from '../draw/goldwork';
 import { join } from '../draw/lists';
@@ -9,19 +9,11 @@ import { tube } from '../draw/tubes';
 import { eye } from '../figure/eye';
 import { CLOTH, GOLD_LINE, type Material, RUBY } from '../palette';
 
-/** A white cow, side on and facing +x with her head turned to the viewer. The origin is on the ground. */
-export function cow(blanket: Material = CLOTH.green): string {
-  const hide: Material = ['#fffaf0', '#d2bda0', '#6f5630'];
-  const far: Material = ['#dccab0', '#b09878', '#6f5630'];
-  const fore = (x: number): Point[] =>
-    tube(`M${x},-116 C${x + 2},-76 ${x - 2},-44 ${x},-12`, [24, 15, 11, 8, 9]);
-  const hind = (x: number): Point[] =>
-    tube(`M${x + 18},-132 C${x + 26},-88 ${x - 8},-74 ${x},-12`, [36, 26, 12, 8, 9]);
-  const hoof = (x: number): string =>
-    gilt(`M${x - 9},-12 L${x + 9},-12 L${x + 13},0 L${x - 10},0 Z`) +
-    beads(`M${x - 8},-21 L${x + 10},-21`, 4, RUBY);
-  const cloth = 'M-104,-184 C-60,-180 -10,-178 40,-184 L44,-108 C0,-96 -60,-96 -106,-108 Z';
-  const head = join(
+export const WHITE_HIDE: Material = ['#fffaf0', '#d2bda0', '#6f5630'];
+
+/** Seen from the front, with gilded horns. The origin is between the eyes. */
+export const cowHead = (hide: Material): string =>
+  join(
     both(
       gilt('M12,-38 C26,-46 28,-60 22,-76 C38,-62 38,-42 25,-28 Z'),
       at(24, -22, form([petal(11, 42)], hide, 4, 1.1) + at(0, -6, shape(petal(5.5, 28), '#f0b0a0')), {
@@ -38,6 +30,19 @@ export function cow(blanket: Material = CLOTH.green): string {
     beads('M-26,-28 C-10,-20 10,-20 26,-28', 3.6, RUBY),
     at(0, -24, leafGem(6, 20), { turn: 180 }),
   );
+
+/** A white cow, side on and facing +x with her head turned to the viewer. The origin is on the ground. */
+export function cow(blanket: Material = CLOTH.green): string {
+  const hide = WHITE_HIDE;
+  const far: Material = ['#dccab0', '#b09878', '#6f5630'];
+  const fore = (x: number): Point[] =>
+    tube(`M${x},-116 C${x + 2},-76 ${x - 2},-44 ${x},-12`, [24, 15, 11, 8, 9]);
+  const hind = (x: number): Point[] =>
+    tube(`M${x + 18},-132 C${x + 26},-88 ${x - 8},-74 ${x},-12`, [36, 26, 12, 8, 9]);
+  const hoof = (x: number): string =>
+    gilt(`M${x - 9},-12 L${x + 9},-12 L${x + 13},0 L${x - 10},0 Z`) +
+    beads(`M${x - 8},-21 L${x + 10},-21`, 4, RUBY);
+  const cloth = 'M-104,-184 C-60,-180 -10,-178 40,-184 L44,-108 C0,-96 -60,-96 -106,-108 Z';
   return join(
     brush('M-150,-174 C-186,-164 -176,-110 -184,-62', 7, hide[1]),
     at(-183, -76, shape(petal(8, 38), '#5a4030'), { turn: 184 }),
@@ -61,6 +66,6 @@ export function cow(blanket: Material = CLOTH.green): string {
     band(cloth, 7, RUBY),
     band('M116,-198 C120,-166 144,-142 170,-138', 8, RUBY),
     at(152, -140, gilt(sym('M0,0 C8,0 8,12 12,19 L0,20')) + dot(0, 22, 2.6, GILT, GOLD_LINE)),
-    at(170, -218, head, { turn: 10 }),
+    at(170, -218, cowHead(hide), { turn: 10 }),
   );
 }

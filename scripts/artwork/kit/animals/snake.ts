@@ -1,6 +1,6 @@
 // Cobras.
 import { sample, sym } from '../draw/curves';
-import { gem } from '../draw/goldwork';
+import { dotted, gem } from '../draw/goldwork';
 import { join, times } from '../draw/lists';
 import { brush, dot, form, oval, shape } from '../draw/marks';
 import { both, fade } from '../draw/placement';
@@ -22,9 +22,19 @@ export const cobraHood = (scales: Material = SNAKE): string =>
         '#8a6a2c',
       );
     }),
-    form([sym('M0,-64 C7,-64 10,-59 9,-54 C8,-48 4,-43 0,-43')], scales, 3, 0.8),
-    both(oval(5, -54, 1.3, 1.8, INK)),
-    gem(0, -65, 2.2),
+    both(dotted('M13,-52 C19,-44 17,-32 9,-20', 1.5, '#f6e3a8', 4)),
+    form(
+      [sym('M0,-63 C6,-63 10,-60 9.5,-55 C8.5,-50 5,-47 3.4,-43 C2.4,-41.6 1,-41.4 0,-41.4')],
+      scales,
+      3,
+      0.7,
+    ),
+    both(
+      shape('M3.4,-51.4 C4,-54.6 6.4,-55.8 8.6,-55.6 C8.2,-52.6 6,-51.2 3.4,-51.4 Z', '#f6d870', INK, 0.5),
+      oval(6, -53.5, 0.8, 1.6, INK),
+      dot(1.4, -44, 0.45, scales[2]),
+    ),
+    gem(0, -63, 2.4),
   );
 
 export const snakeBody = (spine: string, radii: Radii, scales: Material = SNAKE): string =>

@@ -8,7 +8,46 @@ import { along } from '../draw/patterns';
 import { at, both } from '../draw/placement';
 import { EMERALD, GOLD_LIGHT, GOLD_LINE, IVORY, METAL, RUBY } from '../palette';
 
-/** Tiered crown. Four tiers for a kirita, fewer for a low crown that carries a feather. */
+/** The jewelled band across the brow, on which every crown stands. */
+export const diadem = (): string =>
+  join(
+    both(
+      at(
+        54,
+        -38,
+        [82, 52, 22].map((turn) => at(0, 0, leafGem(8, 30, EMERALD), { turn })),
+      ),
+    ),
+    along('M-47,-46 C-30,-61 30,-61 47,-46', 14, leafGem(7.5, 22)),
+    band('M-54,-35 C-36,-58 36,-58 54,-35', 10, RUBY),
+    beads('M-48,-31 C-30,-49 30,-49 48,-31', 3),
+    at(0, -52, [leafGem(15, 46, EMERALD), at(0, -8, rosette(10))]),
+    both(at(55, -35, rosette(9, EMERALD))),
+  );
+
+/** The tall, smooth crown of Vishnu and of kings. */
+export const kirita = (stone = RUBY): string =>
+  join(
+    at(0, -160, [leafGem(7, 22, stone), gem(0, 0, 5)]),
+    form([sym('M0,-158 C16,-158 30,-152 33,-138 C38,-110 46,-80 49,-48 L0,-48')], METAL, 16, 1),
+    along('M-33,-84 C-16,-92 16,-92 33,-84', 13, leafGem(6, 22, stone)),
+    band('M-42,-80 C-20,-89 20,-89 42,-80', 6, EMERALD),
+    along('M-24,-126 C-12,-131 12,-131 24,-126', 12, leafGem(5.4, 19, EMERALD)),
+    band('M-35,-121 C-16,-129 16,-129 35,-121', 6, stone),
+    beads('M-36,-113 C-16,-121 16,-121 37,-113', 3.2),
+    diadem(),
+  );
+
+/** A domed crown, for Hanuman and young princes. */
+export const domedCrown = (): string =>
+  join(
+    at(0, -128, [leafGem(7, 24), gem(0, 0, 5, EMERALD)]),
+    form([sym('M0,-126 C30,-124 58,-98 48,-48 L0,-48')], METAL, 16, 1),
+    both(beads('M3,-122 C20,-112 28,-92 26,-70', 3.4, RUBY), beads('M10,-122 C36,-110 46,-88 42,-64', 3.4)),
+    diadem(),
+  );
+
+/** Tiered crown. Four tiers as a rule, fewer for a low crown that carries a feather. */
 export function crown(tiers = 4): string {
   const tier = (i: number): string => {
     const w = 47 - i * 9.5;
@@ -31,22 +70,11 @@ export function crown(tiers = 4): string {
       beads(seat, 3.6),
     );
   };
-  const brow = 'M-54,-35 C-36,-58 36,-58 54,-35';
+
   return join(
     at(0, -78 - tiers * 21, [leafGem(7, 22), gem(0, 0, 4)]),
     times(tiers, (i) => tier(tiers - 1 - i)),
-    both(
-      at(
-        54,
-        -38,
-        [82, 52, 22].map((turn) => at(0, 0, leafGem(8, 30, EMERALD), { turn })),
-      ),
-    ),
-    along('M-47,-46 C-30,-61 30,-61 47,-46', 14, leafGem(7.5, 22)),
-    band(brow, 10, RUBY),
-    beads('M-48,-31 C-30,-49 30,-49 48,-31', 3),
-    at(0, -52, [leafGem(15, 46, EMERALD), at(0, -8, rosette(10))]),
-    both(at(55, -35, rosette(9, EMERALD))),
+    diadem(),
   );
 }
 
@@ -86,3 +114,7 @@ export const peacockFeather = (): string =>
       ] as const
     ).map(([w, h, y, colour]) => at(0, y, shape(petal(w, h), colour))),
   );
+
+/** A prince's round kundalas. */
+export const kundalas = (stone = EMERALD): string =>
+  both(at(56, 38, [at(0, 8, leafGem(4.5, 14), { turn: 180 }), rosette(11, stone), gem(-1, -14, 2.6)]));

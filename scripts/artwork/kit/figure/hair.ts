@@ -1,8 +1,9 @@
 // Hair, in face coordinates.
 import { sym } from '../draw/curves';
+import { stamp } from '../draw/definitions';
 import { band } from '../draw/goldwork';
 import { join, times } from '../draw/lists';
-import { brush, form, glow, shape } from '../draw/marks';
+import { brush, dot, form, glow, shape } from '../draw/marks';
 import { at, both, fade } from '../draw/placement';
 import { tube } from '../draw/tubes';
 import { rudraksha } from './jewels';
@@ -83,3 +84,29 @@ export function mattedLocks(hair: Material): string {
     ),
   );
 }
+
+/** Curls that end at the shoulders. Draw before the body. */
+export const curls = (hair: Material = CLOTH.hair): string =>
+  both(
+    shape('M0,-66 L48,-58 C66,-34 64,10 62,60 L30,92 L0,92 Z', hair[1], hair[2]),
+    (
+      [
+        [58, -6],
+        [61, 14],
+        [62, 34],
+        [64, 54],
+        [46, 62],
+        [64, 74],
+        [46, 80],
+      ] as const
+    ).map(([x, y]) =>
+      at(
+        x,
+        y,
+        stamp(
+          dot(0, 0, 12, hair[0], hair[2]),
+          fade(0.5, brush('M-7,-5 C2,-12 11,-2 6,5 C2,10 -5,5 -1,0', 1.6, '#a88c80')),
+        ),
+      ),
+    ),
+  );

@@ -5,7 +5,7 @@ import { join, nth } from '../draw/lists';
 import { dot } from '../draw/marks';
 import { along, around } from '../draw/patterns';
 import { at, both } from '../draw/placement';
-import { EMERALD, GOLD_LIGHT, RUBY } from '../palette';
+import { EMERALD, GOLD_LIGHT, GOLD_LINE, IVORY, RUBY } from '../palette';
 
 /** A loop hung from both shoulders: half-width, the height of its ends, and its lowest point. */
 export const loop = (w: number, top: number, bottom: number): string => {
@@ -52,3 +52,12 @@ export const FLOWER = {
 /** Flowers strung along a path, in a repeating order. */
 export const garland = (d: string, order: string[], size = 1): string =>
   along(d, 10.5 * size, (i) => nth(order, i), { size });
+
+/** A ring with a pearl, on the left nostril (face coordinates). */
+export const noseRing = (): string =>
+  join(
+    dot(15, 32, 6.5, 'none', GOLD_LINE, 2.2),
+    dot(15, 32, 6.5, 'none', GOLD_LIGHT, 1.2),
+    dot(20, 36.5, 2, IVORY, GOLD_LINE, 0.5),
+    dot(21.5, 31.5, 1.6, RUBY),
+  );

@@ -33,7 +33,7 @@ export function leg(
 ): string {
   const ankle = nth(sample(spine), -1);
   const part = tube(spine, radii).filter(
-    (p) => stripes || distance(p, [ankle.x, ankle.y]) > 20 || beyond(ankle, p) < 2,
+    (p) => stripes || distance(p, [ankle.x, ankle.y]) > nth(radii, -1) + 4 || beyond(ankle, p) < 2,
   );
   return join(
     form([part], cloth, 16, outlined ? undefined : 0),

@@ -25,5 +25,5 @@ export const thirdEye = (): string =>
     shape(sym('M0,-38 C3.6,-35 3.6,-28 0,-25'), INK),
   );
 
-export const urdhvaPundra = (): string =>
-  line('M-6,-42 L-5,-22 C-4,-13 4,-13 5,-22 L6,-42', '#ffe9a0', 2.6) + at(0, -21, shape(petal(2, 19), RUBY));
+export const urdhvaPundra = (colour = '#ffe9a0'): string =>
+  line('M-6,-42 L-5,-22 C-4,-13 4,-13 5,-22 L6,-42', colour, 2.6) + at(0, -21, shape(petal(2, 19), RUBY));

@@ -1,10 +1,11 @@
 // What a figure sits or stands on.
 import { sym } from '../draw/curves';
 import { band, beads, gem, GILT, leafGem } from '../draw/goldwork';
-import { lerp, times } from '../draw/lists';
-import { form, oval } from '../draw/marks';
+import { join, lerp, times } from '../draw/lists';
+import { form, oval, shape } from '../draw/marks';
+import { along } from '../draw/patterns';
 import { at, both } from '../draw/placement';
-import { EMERALD, GOLD_LIGHT, GOLD_LINE, type Material } from '../palette';
+import { CLOTH, EMERALD, GOLD_LIGHT, GOLD_LINE, type Material } from '../palette';
 import { lotusPetal, type PetalColours, PINK } from '../things/lotus';
 
 /** A double lotus. y is the surface that carries the figure; it reaches 92 units below. */
@@ -41,3 +42,12 @@ export const bolster = (y: number, cloth: Material): string =>
       at(217, 0, [at(0, 4, leafGem(6, 28), { turn: 180 }), gem(0, 0, 5)]),
     ),
   ]);
+
+/** A gold platform from pillar to pillar, for shrine() scenery. Its floor runs from `back` to `front`. */
+export const dais = (back: number, front: number): string =>
+  join(
+    shape(`M-256,${back} L256,${back} L256,748 L-256,748 Z`, CLOTH.rose[2]),
+    shape(`M-256,${back} L256,${back} L256,${front} L-256,${front} Z`, GILT, GOLD_LINE),
+    along(`M-240,${front + 4} L240,${front + 4}`, 20, lotusPetal(11, 27), { turn: 180 }),
+    band(`M-256,${front} L256,${front}`, 7, EMERALD),
+  );
