@@ -1,0 +1,71 @@
+import type { FestivalReminder, Profile, ReadingPosition } from '@/lib/contract';
+import type { Sankalp } from '@/lib/sankalp';
+import { winners, type DocumentKind, type Documents } from './documents';
+import { withItems, type AllCounts } from './ledger';
+import { refusedItems, type RefusedItem } from './outbox';
+import { editsOf, type Snapshot } from './snapshot';
+
+/** What the user sees: the server's last word with everything unsent laid over it. */
+export interface PracticeView {
+  /** Oldest first, without deleted ones. */
+  sankalps: Sankalp[];
+  counts: AllCounts;
+  profile: Profile | null;
+  positions: ReadingPosition[];
+  festivalReminders: FestivalReminder[];
+  /** Recitations, undos and edits that only this device has. Reading positions are too slight to warn of. */
+  unsent: number;
+  refused: RefusedItem[];
+  /** False until the account's sankalps have been fetched once on this device. */
+  fetched: boolean;
+}
+
+export const EMPTY_VIEW: PracticeView = {
+  sankalps: [],
+  counts: {},
+  profile: null,
+  positions: [],
+  festivalReminders: [],
+  unsent: 0,
+  refused: [],
+  fetched: false,
+};
+
+function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
+function current<Kind extends DocumentKind>(snapshot: Snapshot, kind: Kind): Documents[Kind][] {
+  return winners(kind, [...snapshot.copies(kind), ...editsOf(snapshot, kind).map((edit) => edit.value)]);
+}
+
+/** Makes views whose parts keep their identity while unchanged, so that a screen renders only for its own. */
+export function createViewer(): (snapshot: Snapshot) => PracticeView {
+  let view = EMPTY_VIEW;
+  let countSources: unknown[] = [];
+
+  return (snapshot) => {
+    const kept = <Item>(before: Item[], after: Item[]): Item[] => (sameItems(before, after) ? before : after);
+    const sources = [snapshot.ledger.counts, ...snapshot.countItems.map((item) => item.value)];
+    const sankalps = current(snapshot, 'sankalp')
+      .filter((sankalp) => sankalp.deletedAt === null)
+      .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1));
+    const edited = snapshot.edits.filter((edit) => edit.kind !== 'position');
+    const editedDocuments = new Set(edited.map(({ name }) => name.split(':', 3).join(':')));
+
+    view = {
+      sankalps: kept(view.sankalps, sankalps),
+      counts: sameItems(sources, countSources)
+        ? view.counts
+        : withItems(snapshot.ledger.counts, snapshot.countItems),
+      profile: current(snapshot, 'profile')[0] ?? null,
+      positions: kept(view.positions, current(snapshot, 'position')),
+      festivalReminders: kept(view.festivalReminders, current(snapshot, 'festivalReminder')),
+      unsent: snapshot.countItems.length + editedDocuments.size,
+      refused: kept(view.refused, refusedItems(snapshot)),
+      fetched: snapshot.has('copies:sankalp') && snapshot.has('copies:profile'),
+    };
+    countSources = sources;
+    return view;
+  };
+}

@@ -1,0 +1,82 @@
+import { useShallow } from 'zustand/react/shallow';
+import type { ClientState } from '@/lib/client/client';
+import { routes, type Credentials } from '@/lib/contract';
+import { useContent } from './content';
+import { attempt, failed, practice, sendBriefly, usePractice, type Outcome } from './practice';
+import { reconcileReminders } from './reminder-schedule';
+import { useSettings } from './settings';
+
+const DONE: Outcome = { ok: true };
+
+export type Account = Pick<ClientState, 'status' | 'user'>;
+
+export function useAccount(): Account {
+  return usePractice(useShallow(({ status, user }) => ({ status, user })));
+}
+
+function enter(route: 'signUp' | 'signIn', body: Credentials): Promise<Outcome> {
+  return attempt(async () => {
+    const { api, client } = practice();
+    await client.enter(await api(route, { body }));
+    void client.session()?.now({ pull: true });
+    return DONE;
+  });
+}
+
+export const signUp = (credentials: Credentials): Promise<Outcome> => enter('signUp', credentials);
+export const signIn = (credentials: Credentials): Promise<Outcome> => enter('signIn', credentials);
+
+/** Tries to send what is queued, and resolves to how much is left for the sign-out warning. */
+export async function unsentBeforeSignOut(): Promise<number> {
+  if (usePractice.getState().unsent > 0) await sendBriefly();
+  return usePractice.getState().unsent;
+}
+
+/** Works offline. What is unsent stays on this device until the same user signs in again. */
+export function signOut(): Promise<Outcome> {
+  return attempt(async () => {
+    const { api, client } = practice();
+    const authToken = client.session()?.authToken;
+    await client.leave({ erase: false });
+    // The device has forgotten the token; if the server is not told, it lapses there in time.
+    if (authToken) api('signOut', { authToken }).catch(() => undefined);
+    await reconcileReminders();
+    return DONE;
+  });
+}
+
+/** Removes every row of the account from the server, then everything of it from this device. */
+export function deleteAccount(password: string): Promise<Outcome> {
+  return attempt(async () => {
+    const { client } = practice();
+    const session = client.session();
+    if (!session) return failed('unauthorized');
+    await session.api('deleteAccount', { body: { password } });
+    await client.leave({ erase: true });
+    await reconcileReminders();
+    return DONE;
+  });
+}
+
+/** False until the server has said that it can send mail. */
+export function usePasswordResetOffered(): boolean {
+  return useContent(routes.getCapabilities).data?.passwordReset ?? false;
+}
+
+export function requestPasswordReset(email: string): Promise<Outcome> {
+  const body = { email, language: useSettings.getState().uiLanguage };
+  return attempt(() =>
+    practice()
+      .api('forgotPassword', { body })
+      .then(() => DONE),
+  );
+}
+
+/** `token` comes from the link in the mail. The user signs in afterwards. */
+export function resetPassword(token: string, password: string): Promise<Outcome> {
+  return attempt(() =>
+    practice()
+      .api('resetPassword', { body: { token, password } })
+      .then(() => DONE),
+  );
+}

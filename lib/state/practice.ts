@@ -1,0 +1,76 @@
+import { create } from 'zustand';
+import { ApiFailure, createApi, type Api } from '@/lib/client/api';
+import {
+  createClient,
+  GUEST_STATE,
+  type Client,
+  type ClientListener,
+  type ClientState,
+} from '@/lib/client/client';
+import { StorageFull } from '@/lib/client/safe-write';
+import type { UserStore } from '@/lib/client/user-store';
+import type { ErrorCode } from '@/lib/contract';
+import { ports } from './runtime';
+
+/** Everything of the user's that is saved on this device. Screens read it through the hooks beside this file. */
+export const usePractice = create<ClientState>(() => GUEST_STATE);
+
+let opened: { api: Api; client: Client } | null = null;
+
+export function openClient(afterSync: ClientListener['afterSync']): Client {
+  const api = createApi(ports().apiUrl);
+  opened = {
+    api,
+    client: createClient(ports(), api, { afterSync, onState: (state) => usePractice.setState(state) }),
+  };
+  return opened.client;
+}
+
+export function practice(): { api: Api; client: Client } {
+  if (!opened) throw new Error('The practice is used before start-up opened it');
+  return opened;
+}
+
+/** Each has a sentence under `errors` in the interface strings. */
+export type Problem = ErrorCode | 'offline' | 'storage_full' | 'not_due';
+
+export interface Failed {
+  ok: false;
+  problem: Problem;
+}
+export type Outcome = { ok: true } | Failed;
+
+export const failed = (problem: Problem): Failed => ({ ok: false, problem });
+
+/** Turns whatever an action throws into a problem that a screen can word. */
+export async function attempt<Result>(action: () => Promise<Result>): Promise<Result | Failed> {
+  try {
+    return await action();
+  } catch (error) {
+    if (error instanceof ApiFailure) {
+      return failed(error.error?.code ?? (error.kind === 'unreachable' ? 'offline' : 'invalid_request'));
+    }
+    // Apart from the network, only the device's storage can fail an action.
+    if (!(error instanceof StorageFull)) void ports().crashes.report(error);
+    return failed('storage_full');
+  }
+}
+
+/** Saves on the device, then sends in the background. */
+export function saving(write: (store: UserStore) => Promise<unknown>): Promise<Outcome> {
+  return attempt(async () => {
+    const { client } = practice();
+    await write(client.store());
+    client.session()?.soon();
+    return { ok: true } as const;
+  });
+}
+
+/** Waits for what is queued to be sent, but not for a slow backend. */
+export async function sendBriefly(): Promise<void> {
+  const PATIENCE_MS = 2000;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const patience = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS)));
+  await Promise.race([practice().client.session()?.now({ pull: false }), patience]);
+  clearTimeout(timer);
+}

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { queueEdit } from '@/lib/client/outbox';
+import type { ReadingPosition } from '@/lib/contract';
+import { stampAfter } from '@/lib/sankalp';
+import { saving, usePractice, type Outcome } from './practice';
+import { ports } from './runtime';
+
+const positionIn = (positions: ReadingPosition[], textId: string): ReadingPosition | null =>
+  positions.find((position) => position.textId === textId) ?? null;
+
+/** Where a text was left, on this device or another. It is loaded before any screen shows. */
+export function readingPosition(textId: string): ReadingPosition | null {
+  return positionIn(usePractice.getState().positions, textId);
+}
+
+export function useReadingPosition(textId: string): ReadingPosition | null {
+  return usePractice((state) => positionIn(state.positions, textId));
+}
+
+/** The latest first. */
+export function useReadingPositions(): ReadingPosition[] {
+  const positions = usePractice((state) => state.positions);
+  return useMemo(
+    () => [...positions].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
+    [positions],
+  );
+}
+
+/** Moves can come faster than they are saved, and each must be stamped after the last. */
+let lastMove = '';
+
+export function saveReadingPosition(textId: string, chapter: number, lineIndex: number): Promise<Outcome> {
+  const saved = readingPosition(textId)?.updatedAt ?? '';
+  const updatedAt = (lastMove = stampAfter(saved > lastMove ? saved : lastMove, ports().clock.now()));
+  return saving((store) => queueEdit(store, 'position', { textId, chapter, lineIndex, updatedAt }));
+}

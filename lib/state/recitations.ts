@@ -1,0 +1,152 @@
+import { create } from 'zustand';
+import { queueRecitation, queueUndo } from '@/lib/client/outbox';
+import { LIMITS, type Recitation } from '@/lib/contract';
+import {
+  chooseTarget,
+  isCounted,
+  progressOf,
+  streakOf,
+  targetOf,
+  type Counts,
+  type Finished,
+  type Progress,
+  type Sankalp,
+  type Target,
+  type TargetChoice,
+} from '@/lib/sankalp';
+import { failed, saving, usePractice, type Failed, type Outcome } from './practice';
+import { practiceCalendar } from './practice-calendar';
+import { ports } from './runtime';
+import { NO_COUNTS } from './sankalps';
+
+export const MAX_MALA_COUNT = LIMITS.recitationCount;
+
+export interface Blessing {
+  progress: Progress;
+  streak: number;
+}
+
+export interface Counted {
+  ok: true;
+  status: 'counted';
+  recitation: Recitation;
+  /** Set once for a sankalp and period: by the recitation on this device that meets the goal. */
+  blessing: Blessing | null;
+}
+
+/** `no_sankalp`: a full recitation with nowhere to go. `ignored`: not a recitation at all. */
+export type RecordOutcome = Counted | { ok: true; status: 'no_sankalp' | 'ignored' } | Failed;
+
+/** The recitations made since launch that are not undone, newest last. */
+const useMade = create<{ made: { textId: string; recitation: Recitation }[] }>(() => ({ made: [] }));
+const UNDO_DEPTH = 200;
+const usedIds = new Set<string>();
+
+export const forgetUndoable = (): void => useMade.setState({ made: [] });
+
+const countsOf = (sankalp: Sankalp): Counts => usePractice.getState().counts[sankalp.id] ?? NO_COUNTS;
+const progressAt = (sankalp: Sankalp, now: number): Progress =>
+  progressOf(sankalp, countsOf(sankalp), now, practiceCalendar());
+
+async function count(
+  { progress, session }: Target,
+  id: string,
+  amount: number,
+  now: number,
+): Promise<Counted | Failed> {
+  const { sankalp, period } = progress;
+  const completedAt = new Date(now).toISOString();
+  const recitation = {
+    id,
+    sankalpId: sankalp.id,
+    sessionId: session.id,
+    periodKey: period.key,
+    completedAt,
+    count: amount,
+  };
+  let blessed = false;
+  const outcome = await saving(
+    async (store) => (blessed = await queueRecitation(store, sankalp, recitation)),
+  );
+  if (!outcome.ok) return outcome;
+
+  useMade.setState(({ made }) => ({
+    made: [...made.slice(-UNDO_DEPTH), { textId: sankalp.textId, recitation }],
+  }));
+  const blessing = blessed
+    ? { progress: progressAt(sankalp, now), streak: streakOf(sankalp, countsOf(sankalp), period.key).current }
+    : null;
+  return { ok: true, status: 'counted', recitation, blessing };
+}
+
+export interface Pass {
+  /** From `newPassId`, made when the pass began. It becomes the recitation's id, so it counts at most once. */
+  id: string;
+  textId: string;
+  finished: Finished;
+}
+
+export const newPassId = (): string => ports().newId();
+
+/** Counts a pass that reached its last line. The new count shows only once it is saved. */
+export async function recordPass(
+  { id, textId, finished }: Pass,
+  choice: TargetChoice = {},
+): Promise<RecordOutcome> {
+  const { clock, lifecycle } = ports();
+  if (usedIds.has(id) || !lifecycle.isForeground()) return { ok: true, status: 'ignored' };
+  const now = clock.now();
+  const onText = usePractice.getState().sankalps.filter((sankalp) => sankalp.textId === textId);
+  const { target } = chooseTarget(
+    onText.map((sankalp) => progressAt(sankalp, now)),
+    choice,
+    now,
+    practiceCalendar().place.tz,
+  );
+  if (!isCounted(finished, target?.progress.sankalp.unit ?? 'reading'))
+    return { ok: true, status: 'ignored' };
+
+  usedIds.add(id);
+  if (!target) return { ok: true, status: 'no_sankalp' };
+  const outcome = await count(target, id, 1, now);
+  if (!outcome.ok) usedIds.delete(id);
+  return outcome;
+}
+
+/** Adds a count done away from the phone to the open period, as one entry that Undo takes back whole. */
+export async function addMalaCount(
+  sankalpId: string,
+  amount: number,
+  sessionId?: string,
+): Promise<Counted | Failed> {
+  const sankalp = usePractice.getState().sankalps.find(({ id }) => id === sankalpId);
+  if (!sankalp) return failed('unknown_sankalp');
+  if (!Number.isInteger(amount) || amount < 1 || amount > MAX_MALA_COUNT) return failed('invalid_field');
+  const now = ports().clock.now();
+  const progress = progressAt(sankalp, now);
+  if (!progress.takesCounts) return failed('not_due');
+  return count(targetOf(progress, sessionId, now, practiceCalendar().place.tz), newPassId(), amount, now);
+}
+
+/** The last recitation made since launch on a text or for a sankalp, while there is one to undo. */
+export function useUndoable(of: { textId: string } | { sankalpId: string }): Recitation | null {
+  return useMade(({ made }) => {
+    const mine = made.filter(({ textId, recitation }) =>
+      'textId' in of ? textId === of.textId : recitation.sankalpId === of.sankalpId,
+    );
+    return mine[mine.length - 1]?.recitation ?? null;
+  });
+}
+
+const undoneIds = new Set<string>();
+
+/** Undoing the same recitation twice takes back one. */
+export async function undoRecitation(recitation: Recitation): Promise<Outcome> {
+  if (undoneIds.has(recitation.id)) return { ok: true };
+  undoneIds.add(recitation.id);
+  const outcome = await saving((store) => queueUndo(store, recitation));
+  if (!outcome.ok) undoneIds.delete(recitation.id);
+  else
+    useMade.setState(({ made }) => ({ made: made.filter((entry) => entry.recitation.id !== recitation.id) }));
+  return outcome;
+}

@@ -1,0 +1,92 @@
+import { create } from 'zustand';
+import { takingTurns } from '@/lib/client/in-turn';
+import type { NotificationPermission } from '@/lib/client/ports';
+import { createReconciler, type Reconciler } from '@/lib/client/reconcile-reminders';
+import { isKeptBy, occurrencesOf, reckonedBy, type Festival } from '@/lib/festivals';
+import { planReminders, type PlannedReminder } from '@/lib/reminders';
+import type { PracticeCalendar } from '@/lib/sankalp';
+import { usePractice } from './practice';
+import { calendarIfAny } from './practice-calendar';
+import { remindedFestivals } from './reminded-festivals';
+import { channelNames, noticeOf } from './reminder-notices';
+import { ports } from './runtime';
+import { NO_COUNTS } from './sankalps';
+import { useSettings } from './settings';
+
+/** Null until the device has answered. */
+export const usePermission = create<{ permission: NotificationPermission | null }>(() => ({
+  permission: null,
+}));
+
+const inTurn = takingTurns();
+let reconciler: Reconciler | null = null;
+let planned: PlannedReminder[] = [];
+let asked = false;
+
+export function resetSchedule(): void {
+  [reconciler, planned, asked] = [null, [], false];
+}
+
+/** This device's ticket for a session's next reminder; null if it could not be scheduled. */
+export function ticketOfSession(sessionId: string): string | null {
+  const next = planned.find((reminder) => reminder.kind === 'sankalp' && reminder.session.id === sessionId);
+  return (next && reconciler?.ticketOf(next.id)) ?? null;
+}
+
+export async function requestNotificationPermission(): Promise<void> {
+  const { push, crashes } = ports();
+  asked = true;
+  try {
+    // Android shows no prompt until a channel exists.
+    await push.nameChannels(channelNames());
+    usePermission.setState({ permission: await push.requestPermission() });
+    await reconcileReminders();
+  } catch (error) {
+    void crashes.report(error);
+  }
+}
+
+function plan(festivals: readonly Festival[], now: number, calendar: PracticeCalendar): PlannedReminder[] {
+  const { sankalps, counts, festivalReminders } = usePractice.getState();
+  const tradition = useSettings.getState().ekadashiTradition;
+  const all = reckonedBy(festivals, tradition);
+  const switchedOn = new Set(
+    festivalReminders.filter(({ enabled }) => enabled).map(({ festivalId }) => festivalId),
+  );
+  const kept = all.filter((festival) => switchedOn.has(festival.id) && isKeptBy(festival, tradition));
+  return planReminders(
+    {
+      sankalps: sankalps.map((sankalp) => ({ sankalp, counts: counts[sankalp.id] ?? NO_COUNTS })),
+      festivalsBetween: (from, to) =>
+        kept.flatMap((festival) => occurrencesOf(festival, all, calendar.place, from, to)),
+    },
+    now,
+    calendar,
+  );
+}
+
+async function reconcile(): Promise<void> {
+  const { push, clock } = ports();
+  const permission = await push.permission();
+  usePermission.setState({ permission });
+  if (permission === 'unsupported') return;
+
+  const festivals = remindedFestivals();
+  const calendar = calendarIfAny();
+  planned = calendar ? plan(festivals, clock.now(), calendar) : [];
+  // Not awaited: the prompt may stay open for long, and a sync may be waiting for this.
+  if (planned.length > 0 && permission === 'undetermined' && !asked) void requestNotificationPermission();
+
+  const notices =
+    calendar && permission === 'granted'
+      ? planned.map((reminder) => noticeOf(reminder, festivals, calendar.place.tz))
+      : [];
+  if (notices.length > 0) await push.nameChannels(channelNames());
+  reconciler ??= createReconciler(push);
+  await reconciler.reconcile(notices, clock.now());
+}
+
+/** Brings the device's notifications in line with the user's reminders: none at all for a guest. */
+export function reconcileReminders(): Promise<void> {
+  return inTurn(reconcile).catch(ports().crashes.report);
+}

@@ -1,0 +1,77 @@
+import { discardItems, queueEdit } from '@/lib/client/outbox';
+import { LIMITS } from '@/lib/contract';
+import {
+  asDeleted,
+  draftErrors,
+  sankalpFromDraft,
+  withStatus,
+  type DraftErrors,
+  type Sankalp,
+  type SankalpDraft,
+  type SankalpStatus,
+} from '@/lib/sankalp';
+import {
+  attempt,
+  failed,
+  practice,
+  saving,
+  sendBriefly,
+  usePractice,
+  type Failed,
+  type Outcome,
+} from './practice';
+import { practiceCalendar } from './practice-calendar';
+import { ports } from './runtime';
+
+export type SaveOutcome = { ok: true; sankalp: Sankalp } | { ok: false; errors: DraftErrors } | Failed;
+
+const find = (id: string): Sankalp | null =>
+  usePractice.getState().sankalps.find((sankalp) => sankalp.id === id) ?? null;
+
+/**
+ * Creates a sankalp, or edits the one with `id`. It is saved on the device first; a refusal that the server
+ * gives promptly is taken back and returned for the form to show, and a later one goes to the "not synced" list.
+ */
+export function saveSankalp(draft: SankalpDraft, id?: string): Promise<SaveOutcome> {
+  return attempt(async (): Promise<SaveOutcome> => {
+    const { status, sankalps } = usePractice.getState();
+    const existing = id ? find(id) : null;
+    if (status === 'guest') return failed('unauthorized');
+    if (id && !existing) return failed('unknown_sankalp');
+    if (!existing && sankalps.length >= LIMITS.sankalpsPerUser) return failed('too_many_sankalps');
+
+    const { clock, newId } = ports();
+    const result = sankalpFromDraft(draft, {
+      existing,
+      now: clock.now(),
+      calendar: practiceCalendar(),
+      newId,
+    });
+    if (!result.ok) return result;
+
+    const store = practice().client.store();
+    const name = await queueEdit(store, 'sankalp', result.sankalp);
+    await sendBriefly();
+    const error = store.snapshot().refusals[name]?.error;
+    if (!error) return result;
+    await discardItems(store, [name]);
+    if (error.code !== 'invalid_field') return failed(error.code);
+    return { ok: false, errors: draftErrors([error], result.sankalp.sessions.length > 1) };
+  });
+}
+
+async function change(id: string, edit: (sankalp: Sankalp, now: number) => Sankalp): Promise<Outcome> {
+  const sankalp = find(id);
+  if (!sankalp) return failed('unknown_sankalp');
+  return saving((store) => queueEdit(store, 'sankalp', edit(sankalp, ports().clock.now())));
+}
+
+/** Pauses, archives, or with `active` resumes. */
+export function setSankalpStatus(id: string, status: SankalpStatus): Promise<Outcome> {
+  return change(id, (sankalp, now) => withStatus(sankalp, status, now, practiceCalendar()));
+}
+
+/** Its reminders go with it, on every device. */
+export function deleteSankalp(id: string): Promise<Outcome> {
+  return change(id, asDeleted);
+}

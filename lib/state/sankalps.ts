@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { comingDeferral, nextReminders, type Deferral, type NextReminder } from '@/lib/reminders';
+import {
+  historyOf,
+  lifetimeTotal,
+  progressOf,
+  streakOf,
+  type Counts,
+  type HistoryEntry,
+  type Progress,
+  type Sankalp,
+  type Schedule,
+  type Streak,
+} from '@/lib/sankalp';
+import type { CivilDate } from '@/lib/time';
+import { useNow } from './clock';
+import { usePractice } from './practice';
+import { usePracticeCalendar } from './practice-calendar';
+
+export const NO_COUNTS: Counts = {};
+
+const useCounts = (sankalp: Sankalp): Counts => usePractice((state) => state.counts[sankalp.id] ?? NO_COUNTS);
+
+/** Every sankalp of any status, oldest first, with its current period. Empty for a guest. */
+export function useSankalps(): Progress[] {
+  const sankalps = usePractice((state) => state.sankalps);
+  const counts = usePractice((state) => state.counts);
+  const calendar = usePracticeCalendar();
+  const now = useNow();
+  return useMemo(
+    () => sankalps.map((sankalp) => progressOf(sankalp, counts[sankalp.id] ?? NO_COUNTS, now, calendar)),
+    [sankalps, counts, now, calendar],
+  );
+}
+
+/** Null when there is none with this id, or it is deleted. */
+export function useSankalp(id: string | null | undefined): Progress | null {
+  return useSankalps().find((progress) => progress.sankalp.id === id) ?? null;
+}
+
+/** The texts that an active sankalp is on. */
+export function useLinkedTextIds(): ReadonlySet<string> {
+  const sankalps = usePractice((state) => state.sankalps);
+  return useMemo(
+    () => new Set(sankalps.filter(({ status }) => status === 'active').map(({ textId }) => textId)),
+    [sankalps],
+  );
+}
+
+export interface Standing extends Streak {
+  /** Every recitation ever counted to the sankalp. */
+  total: number;
+}
+
+export function useStanding({ sankalp, period: { key } }: Progress): Standing {
+  const counts = useCounts(sankalp);
+  return useMemo(
+    () => ({ ...streakOf(sankalp, counts, key), total: lifetimeTotal(counts) }),
+    [sankalp, counts, key],
+  );
+}
+
+/** The periods that touch the days `from` to `to`, for a calendar. */
+export function useHistory(sankalp: Sankalp, from: CivilDate, to: CivilDate): HistoryEntry[] {
+  const counts = useCounts(sankalp);
+  const calendar = usePracticeCalendar();
+  const now = useNow();
+  return useMemo(
+    () => historyOf(sankalp, counts, { from, to }, now, calendar),
+    [sankalp, counts, from, to, now, calendar],
+  );
+}
+
+/** One for each session, in their order. */
+export function useNextReminders(sankalp: Sankalp): NextReminder[] {
+  const counts = useCounts(sankalp);
+  const calendar = usePracticeCalendar();
+  const now = useNow();
+  return useMemo(() => nextReminders(sankalp, counts, now, calendar), [sankalp, counts, now, calendar]);
+}
+
+/** For the form: the coming day on which Rahu Kaal would move a reminder at `time` ("HH:mm"), if any. */
+export function useDeferralPreview(
+  { cadence, weekday, tithi, paksha }: Schedule,
+  time: string,
+): Deferral | null {
+  const calendar = usePracticeCalendar();
+  const now = useNow();
+  return useMemo(
+    () => comingDeferral({ cadence, weekday, tithi, paksha }, time, now, calendar),
+    [cadence, weekday, tithi, paksha, time, now, calendar],
+  );
+}

@@ -1,0 +1,50 @@
+import type { Unsubscribe } from '@/lib/client/ports';
+import { openClient, usePractice } from './practice';
+import { followProfile } from './profile-sync';
+import { forgetUndoable } from './recitations';
+import { keepReminders, reconcileSoon, reportReminders } from './reminder-upkeep';
+import { ports } from './runtime';
+import { syncNow } from './sync-status';
+
+let stops: Unsubscribe[] = [];
+
+export function stopPractice(): void {
+  for (const stop of stops) stop();
+  stops = [];
+}
+
+/**
+ * Loads the user's saved practice, then keeps it synced and its reminders scheduled: at launch, on return to
+ * the foreground, on reconnecting and after each change. It needs the settings, and never waits for the network.
+ */
+export async function startPractice(): Promise<void> {
+  stopPractice();
+  const { connectivity, lifecycle, tabs, crashes } = ports();
+  const client = openClient(reportReminders);
+  await client.load();
+
+  // Another tab writes several keys at a time; one reload that has yet to begin covers them all.
+  let reload: ReturnType<typeof setTimeout> | null = null;
+  const reloadSoon = (): void => {
+    reload ??= setTimeout(() => {
+      reload = null;
+      client.load().catch(crashes.report);
+    }, 50);
+  };
+
+  forgetUndoable();
+  stops = [
+    () => client.session()?.stop(),
+    followProfile(),
+    keepReminders(),
+    tabs.subscribe(reloadSoon),
+    usePractice.subscribe((state, before) => state.user?.id !== before.user?.id && forgetUndoable()),
+    connectivity.subscribe((online) => online && void syncNow()),
+    lifecycle.subscribe((foreground) => {
+      if (foreground) reconcileSoon();
+      // On leaving, what is queued goes at once: the system may stop the app's timers at any moment.
+      void client.session()?.now({ pull: foreground });
+    }),
+  ];
+  void syncNow();
+}
