@@ -38,9 +38,11 @@ test('searches in either script under the Hindi interface, and says when nothing
 });
 
 test('offline, a message replaces the map and the search still works', async ({ page, context }) => {
-  await openApp(page, '/temples');
-  await expect(rows(page).first()).toBeVisible();
+  const listFetched = page.waitForResponse(/\/temples-\w+\.js$/);
+  await openApp(page, '/');
+  await (await listFetched).finished();
   await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Temples' }).click();
   await expect(page.getByText('Map needs a connection')).toBeVisible();
   await expect(page.getByTestId('locator')).toHaveCount(0);
   await page.getByRole('searchbox').fill('jyotirlinga');

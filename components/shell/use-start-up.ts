@@ -5,6 +5,7 @@ import { interfaceFonts } from '@/assets/fonts';
 import { iconFont } from '@/components/ui/Icon';
 import { noteGoodStart, reportError } from '@/lib/state/recovery';
 import { startUp } from '@/lib/state/start-up';
+import { prefetchTemples } from '@/lib/state/temples';
 
 /** A start that lasts this long was a good one. */
 const SETTLED_MS = 3000;
@@ -25,7 +26,10 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (outcome !== 'ready') return;
     hideSplash();
-    const timer = setTimeout(noteGoodStart, SETTLED_MS);
+    const timer = setTimeout(() => {
+      noteGoodStart();
+      prefetchTemples();
+    }, SETTLED_MS);
     return () => clearTimeout(timer);
   }, [outcome]);
 

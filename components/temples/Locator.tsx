@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { TOUCH_TARGET } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/Theme';
@@ -28,12 +29,15 @@ function At({ point, children }: { point: Point; children: ReactNode }): ReactEl
   );
 }
 
-function Label({ point, text }: { point: Point; text: string }): ReactElement {
+function Label({ point, text, icon }: { point: Point; text: string; icon?: IconName }): ReactElement {
   return (
     <At point={point}>
-      <Text aria-hidden variant="caption" tone="quiet" allowFontScaling={false} className="bg-well px-1">
-        {text}
-      </Text>
+      <View aria-hidden className="flex-row items-center gap-0.5 bg-well px-1">
+        {icon && <Icon name={icon} size={14} tone="quiet" />}
+        <Text variant="caption" tone="quiet" allowFontScaling={false}>
+          {text}
+        </Text>
+      </View>
     </At>
   );
 }
@@ -88,7 +92,7 @@ export function Locator({ user, temples, height, onSelect }: MapProps): ReactEle
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || height)}
     >
       <Lines layout={layout} width={width} height={height} />
-      <Label point={layout.north} text={t('temples.north')} />
+      <Label point={layout.north} text={t('temples.north')} icon="arrow-up" />
       {layout.rings.map(({ km, label }) => (
         <Label key={km} point={label} text={distance(km)} />
       ))}

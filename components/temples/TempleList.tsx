@@ -36,7 +36,9 @@ export function TempleList({ title, temples, numbered, onSelect }: TempleListPro
             summary={t('temples.summary', { place: place(temple), distance: distance(temple.distanceKm) })}
             accessory={at < numbered && !cramped && <PinBadge number={at + 1} />}
             onPress={() => onSelect(temple)}
-          />
+          >
+            {at < numbered && cramped && <PinBadge number={at + 1} />}
+          </LinkRow>
         ))}
         {shown < temples.length && (
           <Button kind="plain" label={t('temples.showMore')} onPress={() => setShown(shown + 2 * PAGE)} />

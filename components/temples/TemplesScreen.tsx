@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import type { NearbyTemple } from '@/lib/places';
 import { useOnline } from '@/lib/state/connection';
 import { useCity } from '@/lib/state/settings';
-import { hasMapKey, loadTemples, useTemples, useWhereabouts } from '@/lib/state/temples';
+import { hasMapKey, useTemples, useWhereabouts } from '@/lib/state/temples';
 import { useLocalizer } from '@/lib/state/wording';
 import { LOCATOR_PINS } from './Locator';
 import { TempleList } from './TempleList';
@@ -23,12 +23,12 @@ const NO_TEMPLES: NearbyTemple[] = [];
 
 export function TemplesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { tablet } = useLayout();
+  const { tablet, cramped } = useLayout();
   const city = useLocalizer().own(useCity().name);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const { position, located, locating, locate } = useWhereabouts();
-  const { temples, loadFailed } = useTemples(position, query);
+  const { temples, loadFailed, reload } = useTemples(position, query);
   // The temple outlasts `open` so that the sheet keeps its content while it slides away.
   const [sheet, setSheet] = useState<{ temple: NearbyTemple; open: boolean } | null>(null);
   const onlineKind: MapKind = hasMapKey() ? 'google' : 'drawn';
@@ -41,7 +41,7 @@ export function TemplesScreen(): ReactElement {
 
   function list(): ReactElement {
     if (!temples) {
-      const retry = { label: t('common.tryAgain'), onPress: loadTemples };
+      const retry = { label: t('common.tryAgain'), onPress: reload };
       if (loadFailed)
         return <EmptyState icon="cloud-offline-outline" message={t('temples.loadFailed')} action={retry} />;
       return <Skeleton rows={4} height={64} />;
@@ -64,7 +64,12 @@ export function TemplesScreen(): ReactElement {
       <Text variant="title" role="heading">
         {t('temples.title')}
       </Text>
-      <SearchField label={t('temples.search')} value={typed} onChangeText={setTyped} />
+      <SearchField
+        label={t('temples.search')}
+        placeholder={t(cramped ? 'temples.searchShort' : 'temples.search')}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <View className={tablet ? 'flex-row items-start gap-3' : 'gap-3'}>
         <View className={tablet ? 'flex-1 gap-3' : 'gap-3'}>
           {(temples?.length !== 0 || tablet) && (

@@ -10,6 +10,7 @@ export interface Point {
 export interface LocatorLayout<Item> {
   /** From the innermost. */
   rings: { km: number; radius: number; label: Point }[];
+  /** The corner for the compass mark. */
   north: Point;
   /** `spot` is where the item is. Its `pin` is the closest place to that where it covers nothing else. */
   pins: { item: Item; spot: Point; pin: Point }[];
@@ -21,12 +22,25 @@ interface Box extends Point {
   height: number;
 }
 
-/** Each ring is this many times as far as the one inside it, so that near and far temples share one drawing. */
-const RING_RATIO = 5;
 const RING_COUNT = 3;
-/** Distances for the outer ring that give the inner ones round numbers too. */
-const REACHES_KM = [25, 50, 100, 250, 500, 1000, 2500, 5000, 10_000, 20_000];
+/** Distances for the outer ring that give the inner ones round numbers too, by the ratio between rings. */
+const REACHES_KM = {
+  5: [25, 50, 100, 250, 500, 1000, 2500, 5000, 10_000, 20_000],
+  10: [100, 200, 500, 1000, 2000, 5000, 10_000, 20_000],
+};
 const STEP = 6;
+
+/** Each ring is `ratio` times as far as the one inside it, so that near and far temples share one drawing. */
+function ringScale(distancesKm: number[]): { ratio: number; innerKm: number } {
+  const scale = (ratio: keyof typeof REACHES_KM): { ratio: number; innerKm: number } => {
+    const reachKm = REACHES_KM[ratio].find((km) => distancesKm.every((distance) => distance <= km)) ?? 20_000;
+    return { ratio, innerKm: reachKm / ratio ** (RING_COUNT - 1) };
+  };
+  const gentle = scale(5);
+  const steep = scale(10);
+  const crowded = Math.min(...distancesKm) < gentle.innerKm / 2;
+  return crowded && steep.innerKm < gentle.innerKm ? steep : gentle;
+}
 
 /** The free place closest to `spot`, trying ever larger circles around it; null when the drawing is full. */
 function freePlace(spot: Point, fits: (place: Point) => boolean, farthest: number): Point | null {
@@ -47,28 +61,29 @@ export function layOutLocator<Item extends Position>(
   items: readonly Item[],
   size: { width: number; height: number; pin: number },
 ): LocatorLayout<Item> {
-  const farthestKm = Math.max(0, ...items.map((item) => distanceKm(centre, item)));
-  const reachKm = REACHES_KM.find((km) => km >= farthestKm) ?? 20_000;
-  const innerKm = reachKm / RING_RATIO ** (RING_COUNT - 1);
+  const { ratio, innerKm } = ringScale(items.map((item) => distanceKm(centre, item)));
   const ringGap = (Math.min(size.width, size.height) - size.pin) / 2 / RING_COUNT;
   const radiusOf = (km: number): number =>
-    ringGap * (km <= innerKm ? km / innerKm : 1 + Math.log(km / innerKm) / Math.log(RING_RATIO));
+    ringGap * (km <= innerKm ? km / innerKm : 1 + Math.log(km / innerKm) / Math.log(ratio));
 
   const spots = items.map((item) => {
     const radius = radiusOf(distanceKm(centre, item));
     const angle = bearing(centre, item);
     return { item, spot: { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) } };
   });
+  // The rings are labelled toward the north or the south, whichever has fewer pins in the way.
+  const inLine = spots.filter(({ spot }) => Math.abs(spot.x) < size.pin);
+  const side = inLine.reduce((sum, { spot }) => sum + Math.sign(spot.y), 0) > 0 ? -1 : 1;
   const rings = Array.from({ length: RING_COUNT }, (_, ring) => {
     const radius = ringGap * (ring + 1);
-    return { km: innerKm * RING_RATIO ** ring, radius, label: { x: 0, y: radius } };
+    return { km: innerKm * ratio ** ring, radius, label: { x: 0, y: side * radius } };
   });
-  const north = { x: 0, y: -ringGap * RING_COUNT };
+  const north = { x: (size.pin + 16 - size.width) / 2, y: (size.pin - size.height) / 2 };
 
   // Only the drawn middle of a pin must clear the labels and the centre mark, so their boxes are small.
   const taken: Box[] = [
     { x: 0, y: 0, width: 4, height: 4 },
-    { ...north, width: 16, height: 4 },
+    { ...north, width: 32, height: 4 },
     ...rings.map(({ label }) => ({ ...label, width: 48, height: 4 })),
   ];
   const fits = ({ x, y }: Point): boolean =>

@@ -1,72 +1,66 @@
-import { useEffect, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { directionsUrl, findTemples, type NearbyTemple, type Position, type Temple } from '@/lib/places';
+import { bundledQuery, queryClient } from './content';
 import { ports } from './runtime';
 import { useCity } from './settings';
 
-interface TempleState {
-  temples: Temple[] | null;
-  /** In a browser the list is a download of its own, which can fail. */
-  loadFailed: boolean;
+const templesQuery = bundledQuery(
+  ['temples'],
+  async () => (await import('@/content/temples.json')).default as Temple[],
+);
+
+/** In a browser the list is a download of its own, so it is fetched before the connection can be lost. */
+export function prefetchTemples(): void {
+  void queryClient.prefetchQuery(templesQuery);
+}
+
+interface Locating {
   /** Where the device was found. It is never stored, and lapses when the user picks another city. */
   found: { position: Position; cityId: string } | null;
   locating: 'idle' | 'busy' | 'failed';
 }
 
-const useTempleState = create<TempleState>(() => ({
-  temples: null,
-  loadFailed: false,
-  found: null,
-  locating: 'idle',
-}));
-
-export async function loadTemples(): Promise<void> {
-  useTempleState.setState({ loadFailed: false });
-  try {
-    const list = await import('@/content/temples.json');
-    useTempleState.setState({ temples: list.default as Temple[] });
-  } catch {
-    useTempleState.setState({ loadFailed: true });
-  }
-}
+const useLocating = create<Locating>(() => ({ found: null, locating: 'idle' }));
 
 export interface Whereabouts {
   /** The device's position once it is asked for, and the city's until then. */
   position: Position;
   located: boolean;
-  locating: TempleState['locating'];
+  locating: Locating['locating'];
   locate(): Promise<void>;
 }
 
 export function useWhereabouts(): Whereabouts {
   const city = useCity();
-  const { found, locating } = useTempleState();
+  const { found, locating } = useLocating();
   const located = found?.cityId === city.id;
   return {
     position: located ? found.position : city,
     located,
     locating,
     async locate() {
-      useTempleState.setState({ locating: 'busy' });
+      useLocating.setState({ locating: 'busy' });
       const position = await ports().locator.locate();
-      useTempleState.setState(
+      useLocating.setState(
         position ? { found: { position, cityId: city.id }, locating: 'idle' } : { locating: 'failed' },
       );
     },
   };
 }
 
-/** The temples that match `typed`, or null until the list has loaded. */
-export function useTemples(
-  from: Position,
-  typed: string,
-): { temples: NearbyTemple[] | null; loadFailed: boolean } {
-  const { temples, loadFailed } = useTempleState();
-  useEffect(() => void loadTemples(), []);
-  return {
-    temples: useMemo(() => temples && findTemples(temples, from, typed), [temples, from, typed]),
-    loadFailed,
-  };
+export interface FoundTemples {
+  /** Null until the list has loaded. */
+  temples: NearbyTemple[] | null;
+  loadFailed: boolean;
+  reload(): void;
+}
+
+export function useTemples(from: Position, typed: string): FoundTemples {
+  const { data, isError, refetch } = useQuery(templesQuery, queryClient);
+  const temples = useMemo(() => (data ? findTemples(data, from, typed) : null), [data, from, typed]);
+  return { temples, loadFailed: isError, reload: () => void refetch() };
 }
 
 /** Android crashes on mounting a Google map that has no key. */
