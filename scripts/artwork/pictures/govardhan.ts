@@ -49,8 +49,8 @@ function krishna(): string {
   const left = arm(
     [
       [76, 386],
-      [146, 286],
-      [128, 168],
+      [148, 280],
+      [130, 160],
     ],
     { art: littleFingerHand(skin), turn: -8, flip: true },
     slender,

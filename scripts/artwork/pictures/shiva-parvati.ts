@@ -69,10 +69,10 @@ function parvati(): string {
   const right = arm(
     [
       [-70, 388],
-      [-98, 500],
-      [-62, 520],
+      [-100, 504],
+      [-42, 520],
     ],
-    { art: '', turn: 70 },
+    grip(skin, at(0, -4, lotus()), { turn: 96, flip: true, lean: -8 }),
     style,
   );
   const left = arm(
@@ -104,18 +104,7 @@ function parvati(): string {
       tilt: -5,
       headdress: crown(3),
     }),
-    crossing(
-      skin,
-      arm(
-        [
-          [-70, 388],
-          [-98, 500],
-          [-42, 516],
-        ],
-        grip(skin, at(0, -4, lotus()), { turn: 96, flip: true, lean: -8 }),
-        style,
-      ),
-    ),
+    crossing(skin, right),
   );
 }
 

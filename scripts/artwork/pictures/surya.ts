@@ -18,7 +18,7 @@ import { grip } from '../kit/figure/grips';
 import { curls, hairline } from '../kit/figure/hair';
 import { belt, collar, loop } from '../kit/figure/jewels';
 import { onNeck, seatAt } from '../kit/figure/posture';
-import { bindi } from '../kit/figure/tilaks';
+import { urdhvaPundra } from '../kit/figure/tilaks';
 import { CLOTH, EMERALD, GOLD_LIGHT, GOLD_LINE, GROUND, IVORY, METAL, RUBY, SKIN } from '../kit/palette';
 import { halo, shrine } from '../kit/setting/shrine';
 import { lotus } from '../kit/things/lotus';
@@ -99,9 +99,20 @@ function aruna(): string {
     maleBody(SKIN.coral, []),
     collar(),
     both(side.fore),
-    at(0, 256, [face(SKIN.coral, { chin: -2, cheek: 2 }), hairline(), bindi(), hoops(), domedCrown()], {
-      size: 1.25,
-    }),
+    at(
+      0,
+      256,
+      [
+        face(SKIN.coral, { jaw: 3, cheek: 2, lips: '#c45a4c' }),
+        hairline(),
+        urdhvaPundra(),
+        hoops(),
+        domedCrown(),
+      ],
+      {
+        size: 1.25,
+      },
+    ),
   );
 }
 
@@ -161,7 +172,7 @@ export const draw = (): string =>
     seatAt(0, 556, 0.8, figure()),
     chariot(),
     at(0, 446, aruna(), { size: 0.3 }),
-    band('M-70,612 C-30,604 30,604 70,612', 10, RUBY),
+    band('M-70,614 C-30,609 30,609 70,614', 14, RUBY),
     both(
       [184, 142, 100].map(
         (x) =>

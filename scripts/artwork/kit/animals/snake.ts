@@ -2,7 +2,7 @@
 import { sample, sym } from '../draw/curves';
 import { dotted, gem } from '../draw/goldwork';
 import { join, times } from '../draw/lists';
-import { brush, dot, form, oval, shape } from '../draw/marks';
+import { brush, dot, form, shape } from '../draw/marks';
 import { both, fade } from '../draw/placement';
 import { type Radii, tube } from '../draw/tubes';
 import { INK, type Material } from '../palette';
@@ -30,8 +30,8 @@ export const cobraHood = (scales: Material = SNAKE): string =>
       0.7,
     ),
     both(
-      shape('M3.4,-51.4 C4,-54.6 6.4,-55.8 8.6,-55.6 C8.2,-52.6 6,-51.2 3.4,-51.4 Z', '#f6d870', INK, 0.5),
-      oval(6, -53.5, 0.8, 1.6, INK),
+      shape('M3.4,-52.4 C4.4,-55 7,-55.2 8.6,-53.6 C7.6,-51.4 5,-51.2 3.4,-52.4 Z', '#f6d870', INK, 0.5),
+      dot(5.9, -53.2, 1.4, INK),
       dot(1.4, -44, 0.45, scales[2]),
     ),
     gem(0, -63, 2.4),

@@ -2,9 +2,12 @@
 import { join, type Markup } from '../draw/lists';
 import { brush, form, glow } from '../draw/marks';
 import { at, both } from '../draw/placement';
+import { outline } from '../draw/polygons';
 import { tube } from '../draw/tubes';
 import { arm, type ArmStyle, type Hand } from './arms';
+import { limbOver } from './bodies';
 import { ALTA, finger, holdingHand } from './hands';
+import { TORSO } from './torsos';
 import type { Material } from '../palette';
 
 const curled = (skin: Material, x: number, top: number): string =>
@@ -42,11 +45,11 @@ export function grip(skin: Material, held: Markup, pose: Omit<Hand, 'art'> & { l
   return { ...pose, art: (crosswise ? fist : holdingHand)(skin, righted) };
 }
 
-/** A closed hand with the little finger raised; its tip is at (-14, -74). */
+/** A closed hand with the little finger raised; its tip is at (-16, -66). */
 export const littleFingerHand = (skin: Material): string =>
   join(
-    form([PALM, finger('M-12,-34 C-13,-46 -14,-58 -14,-72', 4.6)], skin, 4, 1.1),
-    glow(-14, -70, 3.4, 4.4, ALTA, 0.85),
+    form([PALM, finger('M-12,-34 C-13,-44 -15,-54 -16,-64', 4.2)], skin, 4, 1.1),
+    glow(-16, -62, 3.4, 4.4, ALTA, 0.85),
     curled(skin, -3.6, -43),
     curled(skin, 4.4, -44),
     curled(skin, 12.4, -43),
@@ -73,5 +76,8 @@ export function prayingArms(skin: Material, style: ArmStyle = {}): string {
     { art: '', turn: -52 },
     style,
   );
-  return both(form(parts, skin, 11, 1.1), dress, fore) + at(0, 462, joinedPalms(skin), { size: 1.15 });
+  return (
+    both(limbOver(skin, parts[0], [outline(TORSO.male)]), dress, limbOver(skin, parts[1], [parts[0]]), fore) +
+    at(0, 462, joinedPalms(skin), { size: 1.15 })
+  );
 }
