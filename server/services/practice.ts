@@ -1,3 +1,4 @@
+import { calendarFor } from '@/lib/reminders';
 import { countsOf, type Counts, type PracticeCalendar, type Sankalp } from '@/lib/sankalp';
 import type { Db } from '../db/database';
 import { talliesAfter } from '../db/tallies';
@@ -16,7 +17,7 @@ export async function readPractice(tx: Db, userId: string): Promise<Practice> {
   const tallies = await talliesAfter(tx, userId, 0);
   const living = (await readSankalps(tx, userId)).filter(({ deletedAt }) => deletedAt === null);
   return {
-    calendar: profile && { place: profile.city },
+    calendar: profile && calendarFor(profile.city, profile.ekadashiTradition),
     sankalps: living.map((sankalp) => ({
       sankalp,
       counts: countsOf(tallies.filter(({ sankalpId }) => sankalpId === sankalp.id)),
