@@ -28,7 +28,7 @@ export function MuhuratRow({
   const tone = muhurat.quality === 'neutral' ? 'quiet' : muhurat.quality;
   return (
     <View testID={`muhurat-${muhurat.name}`} className="flex-row gap-2">
-      <View className="pt-0.5">
+      <View>
         <Icon name={QUALITY_ICONS[muhurat.quality]} size={18} tone={tone} />
       </View>
       <View className="flex-1">

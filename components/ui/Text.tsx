@@ -55,7 +55,7 @@ export function Text({
           fontSize: type.size * factor,
           lineHeight: Math.round(type.line * factor),
           color: color ?? colors[tone],
-          paddingTop: Platform.OS === 'ios' ? 2 : 0,
+          ...(Platform.OS === 'ios' && { paddingTop: 2 }),
         },
         style,
       ]}

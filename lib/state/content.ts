@@ -13,6 +13,8 @@ import { pathOf, type Route } from '@/lib/contract';
 import { MINUTE_MS } from '@/lib/time';
 import { ports } from './runtime';
 
+const PREFIX = 'cache:content';
+
 /** Each reply is kept in storage, and shown from there while the backend is asked again. */
 const { persisterFn } = experimental_createQueryPersister({
   storage: {
@@ -20,7 +22,7 @@ const { persisterFn } = experimental_createQueryPersister({
     setItem: (key, value) => ports().storage.setItem(key, value),
     removeItem: (key) => ports().storage.removeItem(key),
   },
-  prefix: 'cache:content',
+  prefix: PREFIX,
   maxAge: Infinity,
   refetchOnRestore: 'always',
 });
@@ -72,6 +74,12 @@ export function useContent<Published extends Route>(
     },
     queryClient,
   );
+}
+
+/** The paths whose replies are kept on the device. */
+export async function cachedPaths(): Promise<Set<string>> {
+  const keys = (await ports().storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  return new Set(keys.flatMap((key) => /\["(.+)"\]$/.exec(key)?.[1] ?? []));
 }
 
 /** The bundled rows, with editors' rows in place of or after them, less those that editors withdrew. */

@@ -5,7 +5,7 @@ import { stampAfter } from '@/lib/sankalp';
 import { saving, usePractice, type Outcome } from './practice';
 import { ports } from './runtime';
 
-const positionIn = (positions: ReadingPosition[], textId: string): ReadingPosition | null =>
+const positionIn = (positions: ReadingPosition[], textId: string | null): ReadingPosition | null =>
   positions.find((position) => position.textId === textId) ?? null;
 
 /** Where a text was left, on this device or another. It is loaded before any screen shows. */
@@ -13,7 +13,8 @@ export function readingPosition(textId: string): ReadingPosition | null {
   return positionIn(usePractice.getState().positions, textId);
 }
 
-export function useReadingPosition(textId: string): ReadingPosition | null {
+/** With no text named, it is null and stays so. */
+export function useReadingPosition(textId: string | null): ReadingPosition | null {
   return usePractice((state) => positionIn(state.positions, textId));
 }
 

@@ -1,5 +1,6 @@
 import { startClock } from './clock';
 import { startContent } from './content';
+import { loadReaderPreferences } from './reader-preferences';
 import { loadSettings } from './settings';
 import { startPractice } from './start-practice';
 
@@ -7,6 +8,6 @@ import { startPractice } from './start-practice';
 export async function startUp(): Promise<void> {
   startClock();
   startContent();
-  await loadSettings();
+  await Promise.all([loadSettings(), loadReaderPreferences()]);
   await startPractice();
 }

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { TEXT_CATEGORIES, type CatalogueEntry, type TextCategory } from '@/lib/library';
+
+export type CategoryChoice = TextCategory | 'all';
+
+export function inCategory(
+  entries: readonly CatalogueEntry[],
+  choice: CategoryChoice,
+): readonly CatalogueEntry[] {
+  return choice === 'all' ? entries : entries.filter(({ category }) => category === choice);
+}
+
+interface CategoryChipsProps {
+  entries: readonly CatalogueEntry[];
+  value: CategoryChoice;
+  onChange: (value: CategoryChoice) => void;
+}
+
+export function CategoryChips({ entries, value, onChange }: CategoryChipsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('library.categories')}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {(['all', ...TEXT_CATEGORIES] as const).map((choice) => (
+        <Chip
+          key={choice}
+          label={t('library.withCount', {
+            name: t(`library.category.${choice}`),
+            total: inCategory(entries, choice).length,
+          })}
+          selected={choice === value}
+          onPress={() => onChange(choice)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,58 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { ProgressMark } from '@/components/ui/ProgressMark';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { searchTexts } from '@/lib/library';
+import { useCatalogue } from '@/lib/state/library';
+import { CategoryChips, inCategory, type CategoryChoice } from './CategoryChips';
+import { ContinueReading } from './ContinueReading';
+import { SponsorCard } from './SponsorCard';
+import { TextGroups } from './TextGroups';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { entries, updating } = useCatalogue();
+  const [typed, setTyped] = useState('');
+  const [category, setCategory] = useState<CategoryChoice>('all');
+  const query = useDeferredValue(typed.trim());
+  const found = useMemo(() => searchTexts(entries, query), [entries, query]);
+  const shown = useMemo(() => inCategory(found, category), [found, category]);
+
+  function showAll(): void {
+    setTyped('');
+    setCategory('all');
+  }
+
+  return (
+    <Page underTabs>
+      <View className="flex-row items-center justify-between">
+        <Text variant="title" role="heading">
+          {t('tabs.library')}
+        </Text>
+        {updating && <ProgressMark />}
+      </View>
+      <SearchField
+        label={t('library.search')}
+        placeholder={t('library.searchHint')}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <CategoryChips entries={found} value={category} onChange={setCategory} />
+      {query === '' && category === 'all' && <ContinueReading entries={entries} />}
+      {shown.length === 0 ? (
+        <EmptyState
+          icon="search-outline"
+          message={t('library.nothingFound')}
+          action={{ label: t('library.showAll'), onPress: showAll }}
+        />
+      ) : (
+        <TextGroups entries={shown} ranked={query !== ''} />
+      )}
+      <SponsorCard />
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { useLayout } from '@/components/ui/layout';
+import { Rows } from '@/components/ui/Rows';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
+import { TEXT_CATEGORIES, type CatalogueEntry } from '@/lib/library';
+import { useSavedOffline } from '@/lib/state/library';
+import { useLinkedTextIds } from '@/lib/state/sankalps';
+import { inCategory } from './CategoryChips';
+import { TextRow } from './TextRow';
+
+/** Enough to fill a screen. */
+const FIRST_GROUPS = 2;
+
+interface TextGroupsProps {
+  entries: readonly CatalogueEntry[];
+  /** Search results keep their order, best first; otherwise texts are grouped by category. */
+  ranked: boolean;
+}
+
+export const TextGroups = memo(function TextGroups({ entries, ranked }: TextGroupsProps): ReactElement {
+  const { t } = useTranslation();
+  const { tablet } = useLayout();
+  const linked = useLinkedTextIds();
+  const isOffline = useSavedOffline(useIsFocused());
+  const painted = useAfterPaint();
+  const groups = ranked
+    ? [{ key: 'found', title: t('library.found', { count: entries.length }), texts: entries }]
+    : TEXT_CATEGORIES.map((key) => ({
+        key,
+        title: t(`library.heading.${key}`),
+        texts: inCategory(entries, key),
+      })).filter(({ texts }) => texts.length > 0);
+
+  return (
+    <>
+      {groups.slice(0, painted ? undefined : FIRST_GROUPS).map(({ key, title, texts }) => {
+        const rows = texts.map((entry) => (
+          <TextRow key={entry.id} entry={entry} linked={linked.has(entry.id)} offline={isOffline(entry)} />
+        ));
+        return (
+          <Card key={key} flush title={title}>
+            {tablet ? <Columns gap={0}>{rows}</Columns> : <Rows>{rows}</Rows>}
+          </Card>
+        );
+      })}
+    </>
+  );
+});

@@ -1,0 +1,99 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hero } from '@/assets/palette';
+import { Picture } from '@/components/artwork/Picture';
+import { HeroBackdrop } from '@/components/ui/Backdrops';
+import { Button } from '@/components/ui/Button';
+import { useLayout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Theme } from '@/components/ui/Theme';
+import type { Blessing } from '@/lib/state/recitations';
+import { Ornament } from './Ornament';
+
+const APPEARING_MS = 900;
+
+interface BlessingOverlayProps {
+  blessing: Blessing;
+  /** The text's deity. */
+  picture: string;
+  onClose: () => void;
+}
+
+export function BlessingOverlay({
+  blessing: { progress, streak },
+  picture,
+  onClose,
+}: BlessingOverlayProps): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useLayout();
+  const insets = useSafeAreaInsets();
+  const shown = useSharedValue(0);
+  useEffect(() => shown.set(withTiming(1, { duration: APPEARING_MS })), [shown]);
+  const appear = useAnimatedStyle(() => ({
+    opacity: shown.get(),
+    transform: [{ scale: 0.94 + 0.06 * shown.get() }],
+  }));
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      transparent
+      aria-label={t('reader.blessing.title')}
+      onRequestClose={onClose}
+    >
+      <Theme scheme="dark">
+        <HeroBackdrop testID="blessing" from={hero.seasons[4]} className="flex-1 rounded-none border-0">
+          {/* The foot is left clear, so that a thumb still tapping Forward does not dismiss it unseen. */}
+          <ScrollView
+            tabIndex={0}
+            contentContainerClassName="grow items-center justify-center gap-2 px-6"
+            contentContainerStyle={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 76 }}
+          >
+            <Animated.View style={[{ width: Math.min(300, Math.max(120, (height - 420) * 0.68)) }, appear]}>
+              <Picture id={picture} size="detail" />
+            </Animated.View>
+            <Ornament />
+            <View className="w-full max-w-[420px]">
+              <Text
+                variant="hero"
+                scale={0.8}
+                color={hero.brightGold}
+                maxFontSizeMultiplier={1.3}
+                className="text-center"
+              >
+                {t('reader.blessing.verse')}
+              </Text>
+              <Text variant="title" scale={0.9} role="heading" color={hero.text} className="text-center">
+                {t('reader.blessing.title')}
+              </Text>
+              <Text variant="secondary" color={hero.quiet} className="text-center">
+                {t('reader.blessing.words')}
+              </Text>
+            </View>
+            <View
+              className="max-w-full flex-row flex-wrap justify-center gap-x-4 rounded-3xl px-4 py-1.5"
+              style={{ backgroundColor: hero.veil }}
+            >
+              <Text variant="heading" color={hero.text}>
+                {t('reader.countOfGoal', { done: progress.count, goal: progress.goal })}
+              </Text>
+              <Text color={hero.text} className="shrink">
+                {t(`reader.blessing.streak.${progress.sankalp.cadence}`, { count: streak })}
+              </Text>
+            </View>
+            <Button
+              kind="action"
+              label={t('common.continue')}
+              onPress={onClose}
+              className="mt-2 w-full max-w-[300px]"
+            />
+          </ScrollView>
+        </HeroBackdrop>
+      </Theme>
+    </Modal>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { READING_WIDTH } from '@/components/ui/layout';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
+import type { TextLine } from '@/lib/library';
+import { useReaderPreferences } from '@/lib/state/reader-preferences';
+import { useVerseScroll } from './use-verse-scroll';
+import { VerseRow } from './VerseRow';
+
+/** The lines drawn at first, on either side of the current one, so that a long chapter opens as fast as a short one. */
+const FIRST_BEFORE = 2;
+const FIRST_AFTER = 6;
+
+interface VerseListProps {
+  lines: readonly TextLine[];
+  language: string;
+  current: number;
+  paath: boolean;
+  onScrolledTo?: (line: number) => void;
+  /** Above the first line. */
+  children: ReactNode;
+}
+
+export function VerseList({
+  lines,
+  language,
+  current,
+  paath,
+  onScrolledTo,
+  children,
+}: VerseListProps): ReactElement {
+  const { script, size } = useReaderPreferences();
+  const [height, setHeight] = useState(0);
+  const [opening] = useState(current);
+  const whole = useAfterPaint();
+  const from = whole ? 0 : Math.max(0, Math.min(opening, current) - FIRST_BEFORE);
+  const to = whole ? lines.length : current + FIRST_AFTER;
+  const { scroller, content, views, onScroll } = useVerseScroll({
+    current,
+    height,
+    layoutKey: `${script} ${size} ${from}`,
+    onScrolledTo,
+  });
+
+  return (
+    <ScrollView
+      testID="verses"
+      ref={scroller}
+      tabIndex={0}
+      onScroll={onScroll}
+      scrollEventThrottle={100}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {/* The room at the foot lets the last line rise to where the others rest. */}
+      <View
+        ref={content}
+        collapsable={false}
+        className="w-full gap-1 self-center px-2 pt-3"
+        style={{ maxWidth: READING_WIDTH, paddingBottom: height * 0.6 }}
+      >
+        {from === 0 && children}
+        {lines.slice(from, to).map((line, offset) => {
+          const index = from + offset;
+          return (
+            <VerseRow
+              key={index}
+              line={line}
+              index={index}
+              language={language}
+              current={index === current}
+              paath={paath}
+              views={views}
+            />
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,53 @@
+import { memo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TextLine } from '@/lib/library';
+import { Meanings } from './Meanings';
+import { Verse } from './Verse';
+
+interface VerseRowProps {
+  line: TextLine;
+  index: number;
+  language: string;
+  current: boolean;
+  /** A paath numbers its verses and always shows their meanings; other texts show one on a tap. */
+  paath: boolean;
+  /** The list's views by index, for it to measure. */
+  views: Map<number, View>;
+}
+
+export const VerseRow = memo(function VerseRow({
+  line,
+  index,
+  language,
+  current,
+  paath,
+  views,
+}: VerseRowProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <View
+      ref={(view) => void (view ? views.set(index, view) : views.delete(index))}
+      testID={`line-${index + 1}`}
+      aria-current={current}
+      collapsable={false}
+      className={`rounded-r-lg border-l-[3px] ${current ? 'border-action bg-action-wash' : 'border-transparent'}`}
+    >
+      {paath ? (
+        <View className="px-3 py-3">
+          <Text variant="caption" weight="semibold" tone="accent" className="text-center">
+            {index + 1}
+          </Text>
+          <Verse line={line} language={language} />
+          <Meanings line={line} sideBySide />
+        </View>
+      ) : (
+        <Touchable aria-expanded={open} onPress={() => setOpen(!open)} className="px-2 py-2.5">
+          <Verse line={line} language={language} />
+          {open && <Meanings line={line} />}
+        </Touchable>
+      )}
+    </View>
+  );
+});

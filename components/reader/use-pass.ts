@@ -1,0 +1,69 @@
+import { useMemo, useRef, useState } from 'react';
+import {
+  lineToSave,
+  moveTo,
+  nextPass,
+  resumePass,
+  stepForward,
+  type CatalogueEntry,
+  type Course,
+  type Pass,
+  type Step,
+} from '@/lib/library';
+import { useChapter, type ChapterLoad } from '@/lib/state/library';
+import { saveReadingPosition, useReadingPosition } from '@/lib/state/reading-positions';
+import { newPassId } from '@/lib/state/recitations';
+
+export interface Reading extends ChapterLoad {
+  pass: Pass;
+  course: Course;
+  /** On the last line of a text that has more than one. */
+  atEnd: boolean;
+  forward(): Step['completed'];
+  goTo(line: number): void;
+  /** Begins a new pass at the top of this chapter. */
+  startOver(): void;
+  /** Begins the following pass, unless this one has already given way to another. */
+  restart(): void;
+}
+
+/** Where the user is in a text, saved on each move. */
+export function usePass(entry: CatalogueEntry): Reading {
+  const [moved, setMoved] = useState<Pass | null>(null);
+  // Two taps can arrive before one render, and the second must see the first.
+  const latest = useRef<Pass | null>(null);
+  // Until the first move, a place that arrives from another device is followed.
+  const saved = useReadingPosition(moved ? null : entry.id);
+  const [firstId] = useState(newPassId);
+
+  const chapters = useMemo(() => entry.chapters.map(({ number }) => number), [entry]);
+  const start =
+    saved && chapters.includes(saved.chapter) ? saved : { chapter: chapters[0] ?? 1, lineIndex: 0 };
+  const chapter = moved?.chapter ?? start.chapter;
+  const load = useChapter(entry, chapter);
+  const course = { chapters, lineCount: load.chapter?.lines.length ?? Infinity };
+  const pass = moved ?? resumePass(firstId, chapter, start.lineIndex, course);
+
+  function move(next: Pass): void {
+    latest.current = next;
+    setMoved(next);
+    if (entry.lineCount > 1) void saveReadingPosition(entry.id, next.chapter, lineToSave(next, course));
+  }
+
+  return {
+    ...load,
+    pass,
+    course,
+    atEnd: course.lineCount > 1 && pass.line >= course.lineCount - 1,
+    forward() {
+      const step = stepForward(latest.current ?? pass, course, newPassId);
+      move(step.pass);
+      return step.completed;
+    },
+    goTo: (line) => move(moveTo(latest.current ?? pass, line, course)),
+    startOver: () => move({ id: newPassId(), chapter, line: 0, finished: false }),
+    restart() {
+      if ((latest.current ?? pass).id === pass.id) move(nextPass(pass, course, newPassId()));
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import type { Step } from '@/lib/library';
+import { useCounting, type Counting } from '@/lib/state/counting';
+import type { Problem } from '@/lib/state/practice';
+import { undoRecitation, useUndoable, type Blessing } from '@/lib/state/recitations';
+import { feelCount } from './haptics';
+
+type Completed = NonNullable<Step['completed']>;
+
+export interface Tally extends Counting {
+  /** Recitations since the Reader opened that had no sankalp to go to. */
+  sitting: number;
+  /** The pass that was counted last, to a sankalp or to the sitting. */
+  lastCounted: string | null;
+  /** Earned, and waiting for the last line to be read. */
+  blessing: Blessing | null;
+  dismissBlessing(): void;
+  /** A save that failed, with the way to try it again. */
+  failure: { problem: Problem; retry(): void } | null;
+  count(completed: Completed): void;
+  undo: (() => void) | null;
+}
+
+/** Counts the finished passes of one text. A count shows only after it is saved. */
+export function useTally(textId: string, openedFrom?: string): Tally {
+  const counting = useCounting(textId, openedFrom);
+  const undoable = useUndoable({ textId });
+  const [sitting, setSitting] = useState(0);
+  const [lastCounted, setLastCounted] = useState<string | null>(null);
+  const [blessing, setBlessing] = useState<Blessing | null>(null);
+  const [failed, setFailed] = useState<{ problem: Problem; retry(): void }[]>([]);
+
+  async function count(completed: Completed): Promise<void> {
+    const outcome = await counting.record(completed.passId, completed.unit);
+    if (!outcome.ok)
+      return setFailed((before) => [
+        ...before,
+        { problem: outcome.problem, retry: () => void count(completed) },
+      ]);
+    if (outcome.status === 'ignored') return;
+    feelCount();
+    setLastCounted(completed.passId);
+    if (outcome.status !== 'counted') setSitting((before) => before + 1);
+    else if (outcome.blessing) setBlessing(outcome.blessing);
+  }
+
+  async function undo(): Promise<void> {
+    setBlessing(null);
+    setLastCounted(null);
+    if (!counting.target) return setSitting((before) => Math.max(0, before - 1));
+    const outcome = undoable && (await undoRecitation(undoable));
+    if (outcome && !outcome.ok)
+      setFailed((before) => [...before, { problem: outcome.problem, retry: () => void undo() }]);
+  }
+
+  function retryAll(): void {
+    setFailed([]);
+    for (const { retry } of failed) retry();
+  }
+
+  return {
+    ...counting,
+    sitting,
+    lastCounted,
+    blessing,
+    dismissBlessing: () => setBlessing(null),
+    failure: failed[0] ? { problem: failed[0].problem, retry: retryAll } : null,
+    count: (completed) => void count(completed),
+    undo: (counting.target ? undoable : sitting > 0) ? () => void undo() : null,
+  };
+}

@@ -1,0 +1,92 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Where the middle of the current line rests, as a share of the list's height. */
+const RESTING_SHARE = 0.28;
+const SETTLED_MS = 200;
+
+interface Box {
+  top: number;
+  bottom: number;
+}
+
+interface VerseScrollOptions {
+  current: number;
+  height: number;
+  /** Changes whenever the lines' heights do, so that the current one is put back in place. */
+  layoutKey: string;
+  /** Called with the first line in view, when the user has scrolled the current one out of sight. */
+  onScrolledTo?: (line: number) => void;
+}
+
+interface VerseScroll {
+  scroller: RefObject<ScrollView | null>;
+  content: RefObject<View | null>;
+  views: Map<number, View>;
+  onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+}
+
+function measure(view: View, within: View): Promise<Box> {
+  return new Promise((resolve) =>
+    view.measureLayout(within, (_left, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+}
+
+/** Glides the current line to the upper third. */
+export function useVerseScroll({
+  current,
+  height,
+  layoutKey,
+  onScrolledTo,
+}: VerseScrollOptions): VerseScroll {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const [views] = useState(() => new Map<number, View>());
+  const still = useReducedMotion();
+  const placed = useRef<number | null>(null);
+  const scrolledTo = useRef<number | null>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(settling.current), []);
+
+  const place = useEffectEvent(async () => {
+    const view = views.get(current);
+    const byHand = scrolledTo.current === current;
+    const animated = !still && placed.current !== null && Math.abs(current - placed.current) === 1;
+    clearTimeout(settling.current);
+    scrolledTo.current = null;
+    placed.current = current;
+    if (byHand || !view || !content.current) return;
+    const { top, bottom } = await measure(view, content.current);
+    scroller.current?.scrollTo({
+      y: Math.max(0, Math.min(top - 8, (top + bottom) / 2 - height * RESTING_SHARE)),
+      animated,
+    });
+  });
+  useLayoutEffect(() => void place(), [current, height, layoutKey]);
+
+  async function follow(offset: number): Promise<void> {
+    const within = content.current;
+    if (!within) return;
+    const boxes = await Promise.all(
+      [...views].map(async ([line, view]) => ({ line, ...(await measure(view, within)) })),
+    );
+    const margin = height * RESTING_SHARE * 0.5;
+    const inView = boxes
+      .filter(({ top, bottom }) => bottom > offset + margin && top < offset + height - margin)
+      .map(({ line }) => line);
+    if (inView.length === 0 || inView.includes(placed.current ?? current)) return;
+    scrolledTo.current = Math.min(...inView);
+    onScrolledTo?.(scrolledTo.current);
+  }
+
+  return {
+    scroller,
+    content,
+    views,
+    onScroll({ nativeEvent: { contentOffset } }) {
+      clearTimeout(settling.current);
+      if (onScrolledTo) settling.current = setTimeout(() => void follow(contentOffset.y), SETTLED_MS);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { readStored, writeStored } from './stored';
+
+const KEY = 'reader';
+
+/** The Devanagari verse size, in px. */
+export const VERSE_SIZE = { least: 18, usual: 22, most: 32, step: 2 } as const;
+
+const preferencesSchema = z.object({
+  version: z.literal(1),
+  script: z.enum(['devanagari', 'translit']),
+  size: z.number().min(VERSE_SIZE.least).max(VERSE_SIZE.most),
+});
+
+export type ReaderPreferences = z.infer<typeof preferencesSchema>;
+
+const DEFAULTS: ReaderPreferences = { version: 1, script: 'devanagari', size: VERSE_SIZE.usual };
+
+export const useReaderPreferences = create<ReaderPreferences>(() => DEFAULTS);
+
+export async function loadReaderPreferences(): Promise<void> {
+  useReaderPreferences.setState((await readStored(KEY, preferencesSchema)) ?? DEFAULTS);
+}
+
+export function changeReaderPreferences(change: Partial<ReaderPreferences>): void {
+  useReaderPreferences.setState(change);
+  writeStored(KEY, useReaderPreferences.getState());
+}
