@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFestivalNamesByDay } from '@/components/festivals/use-names-by-day';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/state/clock';
@@ -22,6 +23,7 @@ export function MonthGrid({ date, onDate }: MonthGridProps): ReactElement {
   const [paged, setPaged] = useState<{ from: CivilDate; month: CivilDate } | null>(null);
   const month = paged?.from === date ? paged.month : monthStart(date);
   const last = addDays(monthAfter(month), -1);
+  const festivals = useFestivalNamesByDay(month, last);
   return (
     <View testID="month-grid">
       <View className="flex-row items-center px-2">
@@ -65,6 +67,7 @@ export function MonthGrid({ date, onDate }: MonthGridProps): ReactElement {
                   date={day}
                   isToday={day === today}
                   selected={day === date}
+                  festival={festivals[day]}
                   onDate={onDate}
                 />
               ) : (

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateCityRow } from '@/components/date-city/DateCityRow';
 import { MonthGrid } from '@/components/date-city/MonthGrid';
+import { EclipseBanner } from '@/components/festivals/EclipseBanner';
+import { FestivalPill } from '@/components/festivals/FestivalPill';
+import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
@@ -22,7 +25,9 @@ export function TodayScreen(): ReactElement {
 
   const almanac = (
     <>
-      <Hero day={day} />
+      <Hero day={day}>
+        <FestivalPill date={date} />
+      </Hero>
       <RiseAndSet day={day} body="sun" />
       <RahuKaalTile day={day} />
       <BeforeSunrise day={day} />
@@ -33,12 +38,14 @@ export function TodayScreen(): ReactElement {
   const planning = (
     <>
       <AuspiciousCard day={day} />
+      <NextFestivalCard date={date} />
     </>
   );
 
   return (
     <Page underTabs>
       <DateCityRow date={date} onDate={view} />
+      <EclipseBanner date={date} />
       {desktop ? (
         <View className="flex-row items-start gap-4">
           <View className="flex-1 gap-3">

@@ -7,4 +7,5 @@ export {
   localEclipse,
   localEclipses,
   SUTAK_HOURS,
+  type VisibleEclipse,
 } from './local';

@@ -25,6 +25,8 @@ export interface LocalEclipse {
   view: EclipseView | null;
 }
 
+export type VisibleEclipse = LocalEclipse & { view: EclipseView };
+
 function aboveHorizon(body: Luminary, place: Place, { start, end }: Interval): Interval | null {
   const crossings = horizonCrossings(body, place, start, end);
   const from = isAboveHorizon(body, place, start) ? start : crossings[0]?.at;
@@ -71,8 +73,13 @@ export function localEclipses(
 }
 
 /** Eclipses visible here from `date` to 14 days on, and one that runs past midnight into `date`. */
-export function eclipseNotices(eclipses: readonly Eclipse[], place: Place, date: CivilDate): LocalEclipse[] {
+export function eclipseNotices(
+  eclipses: readonly Eclipse[],
+  place: Place,
+  date: CivilDate,
+): VisibleEclipse[] {
   return localEclipses(eclipses, place, addDays(date, -1), addDays(date, NOTICE_DAYS)).filter(
-    ({ view }) => view && dateAt(view.visible.end, place.tz) >= date,
+    (local): local is VisibleEclipse =>
+      local.view !== null && dateAt(local.view.visible.end, place.tz) >= date,
   );
 }

@@ -1,12 +1,12 @@
 import { pakshaOf } from '@/lib/panchang';
-import type { Place } from '@/lib/sky';
+import { type Place, RASHIS } from '@/lib/sky';
 import { addDays, type CivilDate, DAY_MS, type Interval, utcMidnight } from '@/lib/time';
 import { tithiPlacements } from './lunar';
 import type { Basis, FestivalOccurrence, Placement } from './occurrence';
 import type { Rule } from './rule';
 import type { Bilingual, Festival } from './schema';
 import { ingressPlacements, nakshatraPlacements } from './solar';
-import { MASAS, RASHIS } from './terms';
+import { MASAS } from './terms';
 import { timesOf } from './times';
 
 /** Covers the zone, the true Moon's lead or lag, a tithi's length and every move of one day. */

@@ -1,7 +1,9 @@
-export { festivalOccurrences, occurrencesOf } from './evaluate';
+export { chooseEkadashi } from './ekadashi';
+export { byDate, festivalOccurrences, occurrencesOf } from './evaluate';
 export {
   differentDateInIndia,
   isKeptBy,
+  isMonthly,
   type Observance,
   observancesFor,
   occurrenceNear,

@@ -14,6 +14,11 @@ export interface Observance {
   occurrence: FestivalOccurrence;
 }
 
+/** It comes every month or fortnight, not once a year. */
+export function isMonthly({ rule }: Festival): boolean {
+  return rule.type === 'tithi' ? !rule.masa && !rule.sunIn : rule.type === 'ingress' && !rule.rashi;
+}
+
 export function isKeptBy(festival: Festival, tradition: Tradition): boolean {
   return !festival.tradition || festival.tradition === tradition;
 }
@@ -27,7 +32,7 @@ export function reckonedBy(festivals: readonly Festival[], tradition: Tradition)
   });
 }
 
-/** What a follower of `tradition` keeps from `from` to `to`, monthly twins included. */
+/** What a follower of `tradition` keeps from `from` to `to`, monthly twins included, each after the day's yearly ones. */
 export function observancesFor(
   festivals: readonly Festival[],
   tradition: Tradition,
@@ -41,7 +46,10 @@ export function observancesFor(
     .flatMap((festival) =>
       occurrencesOf(festival, all, place, from, to).map((occurrence) => ({ festival, occurrence })),
     )
-    .sort((a, b) => byDate(a.occurrence, b.occurrence));
+    .sort(
+      (a, b) =>
+        byDate(a.occurrence, b.occurrence) || Number(isMonthly(a.festival)) - Number(isMonthly(b.festival)),
+    );
 }
 
 /** Drops each monthly vrat that a yearly festival stands for on the same day. */

@@ -7,14 +7,14 @@ import {
   tithiOf,
   tithiSpan,
 } from '@/lib/panchang';
-import { ELONGATION, meanCrossing, type Place } from '@/lib/sky';
+import { ELONGATION, meanCrossing, type Place, RASHIS } from '@/lib/sky';
 import { DAY_MS, type Interval, isWithin } from '@/lib/time';
 import { chooseDay } from './choose-day';
 import { chooseEkadashi } from './ekadashi';
 import { moved } from './moves';
 import type { Placement } from './occurrence';
 import type { TithiRule } from './rule';
-import { MASAS, numberOf, PAKSHAS, RASHIS } from './terms';
+import { MASAS, numberOf, PAKSHAS } from './terms';
 
 const DEGREES_PER_TITHI = 12;
 /** The furthest that a move to a weekday takes an observance before its tithi. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { MASAS, NAKSHATRAS, PAKSHAS, RASHIS, TRADITIONS, WEEKDAYS, WINDOWS } from './terms';
+import { RASHIS } from '@/lib/sky';
+import { MASAS, NAKSHATRAS, PAKSHAS, TRADITIONS, WEEKDAYS, WINDOWS } from './terms';
 
 // Rules are strict objects: a misspelt key must fail, because ignoring it would give a wrong date.
 

@@ -1,10 +1,10 @@
 import { daylight, type Ingress, ingresses, limbSpans, panchangDateAt } from '@/lib/panchang';
-import type { Place } from '@/lib/sky';
+import { type Place, RASHIS } from '@/lib/sky';
 import { addDays, dateAt, DAY_MS, type Interval } from '@/lib/time';
 import { chooseDay } from './choose-day';
 import type { ChosenDay, Placement } from './occurrence';
 import type { IngressRule, NakshatraRule } from './rule';
-import { NAKSHATRAS, numberOf, RASHIS } from './terms';
+import { NAKSHATRAS, numberOf } from './terms';
 import { instant, middleOf, nightOf } from './windows';
 
 const MAKARA = numberOf(RASHIS, 'makara');

@@ -15,21 +15,6 @@ export const MASAS = [
   'phalguna',
 ] as const;
 
-export const RASHIS = [
-  'mesha',
-  'vrishabha',
-  'mithuna',
-  'karka',
-  'simha',
-  'kanya',
-  'tula',
-  'vrishchika',
-  'dhanu',
-  'makara',
-  'kumbha',
-  'meena',
-] as const;
-
 export const NAKSHATRAS = [
   'ashvini',
   'bharani',

@@ -1,15 +1,15 @@
-import rules from '@/content/festivals/rules.json';
 import type { Unsubscribe } from '@/lib/client/ports';
 import { pathOf, routes, type ReplyOf } from '@/lib/contract';
 import type { Festival } from '@/lib/festivals';
-import { queryClient, withPublished } from './content';
+import { queryClient } from './content';
+import { festivalsWith } from './festivals';
 
 const PUBLISHED = pathOf(routes.listFestivals, { edited: 'true' });
 
 /** The rules that the festival screens show, for use outside React. Those screens fetch editors' rows. */
 export function remindedFestivals(): readonly Festival[] {
   const published = queryClient.getQueryData<ReplyOf<'listFestivals'>>([PUBLISHED]);
-  return withPublished<Festival>(rules as Festival[], published?.festivals, published?.withdrawn);
+  return festivalsWith(published);
 }
 
 export function onFestivalsPublished(listener: () => void): Unsubscribe {

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { SecondScript } from '@/components/ui/SecondScript';
+import { Text } from '@/components/ui/Text';
+import type { Observance } from '@/lib/festivals';
+import { useToday } from '@/lib/state/clock';
+import { useNames, useSecondNames } from '@/lib/state/names';
+import { useCity } from '@/lib/state/settings';
+import { useDates, useLocalizer } from '@/lib/state/wording';
+import { nameIn, useBasisLine } from './wording';
+
+export function FestivalHeading({ observance }: { observance: Observance }): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const today = useToday();
+  const city = useLocalizer().own(useCity().name);
+  const name = nameIn(useNames(), observance);
+  const secondName = nameIn(useSecondNames(), observance);
+  const basisLine = useBasisLine(observance);
+  const { festival, occurrence } = observance;
+  return (
+    <View className="gap-2">
+      <View>
+        <Text variant="hero" scale={0.85} role="heading" maxFontSizeMultiplier={1.4}>
+          {name}
+        </Text>
+        <SecondScript variant="body">{secondName === name ? null : secondName}</SecondScript>
+      </View>
+      <View>
+        <Text variant="heading" tone="emphasis">
+          {dates.full(occurrence.date)}
+        </Text>
+        <Text variant="secondary" tone="quiet">
+          {basisLine}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Pill tone="accent" label={dates.relative(occurrence.date, today)} />
+        <Pill icon="location-outline" label={city} />
+        {festival.tradition && <Pill tone="quiet" label={t(`festivals.tradition.${festival.tradition}`)} />}
+      </View>
+    </View>
+  );
+}

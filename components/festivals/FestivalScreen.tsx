@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { HeroBackdrop } from '@/components/ui/Backdrops';
+import { useLayout } from '@/components/ui/layout';
+import { Page } from '@/components/ui/Page';
+import { ProgressMark } from '@/components/ui/ProgressMark';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useFestivals, useObservance } from '@/lib/state/festivals';
+import { FestivalAbout } from './FestivalAbout';
+import { FestivalHeading } from './FestivalHeading';
+import { FestivalPicture } from './FestivalPicture';
+import { FestivalTimes } from './FestivalTimes';
+import { ReminderSwitch } from './ReminderSwitch';
+import { WhyThisDate } from './WhyThisDate';
+
+const PICTURE_RATIO = 3 / 4;
+/** Shares of the screen's height: above the text on a phone, beside it on a tablet. */
+const PICTURE_HEIGHT = { above: 0.44, beside: 0.75 };
+
+export function FestivalScreen({ id, date }: { id: string; date?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { height, tablet } = useLayout();
+  const { festivals, updating } = useFestivals();
+  const observance = useObservance(id, date);
+
+  if (!observance) {
+    // An editor's festival, opened from a link, may still be on its way.
+    if (!updating || festivals.some((row) => row.id === id)) return <NotFoundScreen />;
+    return (
+      <StackScreen title={t('festivals.kind.festival')}>
+        <Page>
+          <ProgressMark />
+        </Page>
+      </StackScreen>
+    );
+  }
+
+  const { festival } = observance;
+  const maxWidth = height * PICTURE_HEIGHT[tablet ? 'beside' : 'above'] * PICTURE_RATIO;
+  return (
+    <StackScreen title={t(`festivals.kind.${festival.kind}`)}>
+      <Page>
+        <View className={tablet ? 'w-full max-w-[1100px] flex-row items-start gap-6 self-center' : 'gap-3'}>
+          <HeroBackdrop className={tablet ? 'flex-1 items-center p-4' : 'items-center p-3'}>
+            <View className="w-full" style={{ maxWidth }}>
+              <FestivalPicture festival={festival} size="detail" />
+            </View>
+          </HeroBackdrop>
+          <View className={tablet ? 'flex-1 gap-3' : 'gap-3'}>
+            <FestivalHeading observance={observance} />
+            <FestivalTimes observance={observance} />
+            <ReminderSwitch festival={festival} />
+            <FestivalAbout festival={festival} />
+            <WhyThisDate observance={observance} />
+          </View>
+        </View>
+      </Page>
+    </StackScreen>
+  );
+}

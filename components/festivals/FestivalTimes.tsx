@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Columns } from '@/components/ui/Columns';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import type { Observance } from '@/lib/festivals';
+import { useDescriptions } from '@/lib/state/festivals';
+import { useCity } from '@/lib/state/settings';
+import { useDates, useLocalizer } from '@/lib/state/wording';
+import { clockDate } from '@/lib/time';
+
+function Reason({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="secondary" tone="quiet">
+      {children}
+    </Text>
+  );
+}
+
+/** The fast, parana and puja times that the observance has. */
+export function FestivalTimes({
+  observance: { festival, occurrence },
+}: {
+  observance: Observance;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { tz } = useCity();
+  const { own } = useLocalizer();
+  const breakNote = useDescriptions().of(festival)?.breakNote;
+  const { date, fastStart, fastEnd, paranaEnd, pujaWindow, bhadraEnd } = occurrence;
+  const dayOf = (ms: number): string => dates.short(clockDate(ms, tz));
+
+  return (
+    <>
+      {fastStart !== null && festival.breakRule && (
+        <Columns>
+          <Tile
+            testID="fast-start"
+            icon="sunny-outline"
+            caption={t('festivals.fastStarts')}
+            value={dates.time(fastStart)}
+            note={dayOf(fastStart)}
+          >
+            <Reason>{t(`festivals.from.${festival.fastFrom ?? 'sunrise'}`)}</Reason>
+          </Tile>
+          {fastEnd === null ? (
+            <Tile
+              testID="fast-break"
+              icon="moon-outline"
+              caption={t('festivals.fastBreaks')}
+              value={t('festivals.noMoonrise')}
+            />
+          ) : (
+            <Tile
+              testID="fast-break"
+              icon={festival.breakRule === 'moonrise' ? 'moon-outline' : 'restaurant-outline'}
+              caption={t('festivals.fastBreaks')}
+              value={dates.time(fastEnd)}
+              note={dayOf(fastEnd)}
+            >
+              <Reason>{t(`festivals.until.${festival.breakRule}`)}</Reason>
+              {breakNote && <Reason>{own(breakNote)}</Reason>}
+            </Tile>
+          )}
+        </Columns>
+      )}
+      {fastEnd !== null && paranaEnd !== null && (
+        <Tile
+          testID="parana"
+          icon="time-outline"
+          caption={t('festivals.parana')}
+          value={dates.range({ start: fastEnd, end: paranaEnd }, clockDate(fastEnd, tz))}
+          note={dayOf(fastEnd)}
+        >
+          <Reason>{t('festivals.paranaNote')}</Reason>
+        </Tile>
+      )}
+      {pujaWindow && (
+        <Tile
+          testID="puja"
+          icon="flame-outline"
+          caption={t('festivals.pujaWindow')}
+          value={
+            pujaWindow.start === pujaWindow.end
+              ? dates.time(pujaWindow.start, date)
+              : dates.range(pujaWindow, date)
+          }
+        />
+      )}
+      {bhadraEnd !== null && (
+        <Tile
+          testID="bhadra"
+          icon="hourglass-outline"
+          caption={t('festivals.bhadraEnds')}
+          value={dates.time(bhadraEnd, date)}
+          note={t('festivals.bhadraNote')}
+        />
+      )}
+      {occurrence.noMoonrise && <Notice icon="moon-outline" message={t('festivals.noMoonriseNote')} />}
+      {occurrence.nominalSun && <Notice message={t('festivals.nominalSunNote')} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { daylight } from '@/lib/panchang';
+import type { ObservanceDetail } from '@/lib/state/festivals';
+import { useNames } from '@/lib/state/names';
+import { useCity } from '@/lib/state/settings';
+import { useDates, useLocalizer } from '@/lib/state/wording';
+import { explainDate } from './why';
+import { limbName, useAnchorName } from './wording';
+
+export function WhyThisDate({ observance }: { observance: ObservanceDetail }): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const dates = useDates();
+  const city = useCity();
+  const { own } = useLocalizer();
+  const anchorName = useAnchorName(observance.festival);
+  const { occurrence, dateInIndia } = observance;
+  const { basis, date, decidingWindow } = occurrence;
+  const limb = limbName(t, names, basis);
+  const { sunrise, sunset } = daylight(city, date);
+
+  return (
+    <Card testID="why-this-date" title={t('festivals.why.title')}>
+      <Text>{explainDate({ t, names, dates, anchorName }, observance)}</Text>
+      <View className="gap-1.5 border-t border-hairline pt-3">
+        <Text variant="secondary" weight="semibold" tone="emphasis">
+          {t('festivals.why.inCity', { city: own(city.name) })}
+        </Text>
+        {basis.type === 'ingress' ? (
+          <ValueRow
+            label={t('festivals.basis.ingress', { rashi: limb })}
+            value={dates.dateTime(basis.start)}
+          />
+        ) : (
+          <>
+            <ValueRow label={t('festivals.why.begins', { limb })} value={dates.dateTime(basis.start)} />
+            <ValueRow label={t('festivals.why.ends', { limb })} value={dates.dateTime(basis.end)} />
+          </>
+        )}
+        {decidingWindow ? (
+          <ValueRow
+            label={t('festivals.why.deciding')}
+            value={
+              decidingWindow.start === decidingWindow.end
+                ? dates.dateTime(decidingWindow.start)
+                : dates.range(decidingWindow, date)
+            }
+          />
+        ) : (
+          sunrise !== null && (
+            <ValueRow label={t('festivals.why.sunriseHere')} value={dates.dateTime(sunrise)} />
+          )
+        )}
+        {basis.type === 'ingress' && sunset !== null && (
+          <ValueRow label={t('festivals.why.sunsetHere')} value={dates.dateTime(sunset)} />
+        )}
+      </View>
+      {dateInIndia && (
+        <Notice icon="earth-outline" message={t('festivals.why.india', { date: dates.full(dateInIndia) })} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useNow, useToday } from '@/lib/state/clock';
+import { useEclipses } from '@/lib/state/eclipses';
+import { useObservances } from '@/lib/state/festivals';
+import { addDays } from '@/lib/time';
+import { entriesOf, type Entry, type Filter } from './agenda';
+
+export const DAYS_AHEAD = 90;
+/** Most spans of 90 days hold no eclipse, so their own filter looks further. */
+const ECLIPSE_DAYS_AHEAD = 365;
+
+/** Yesterday's fast or eclipse stays listed until it is over: the morning after is when parana is looked up. */
+function endOf(entry: Entry): number {
+  if ('eclipse' in entry) return entry.eclipse.view?.visible.end ?? 0;
+  const { paranaEnd, fastEnd } = entry.observance.occurrence;
+  return paranaEnd ?? fastEnd ?? 0;
+}
+
+export function useAgenda(filter: Filter): Entry[] {
+  const today = useToday();
+  const now = useNow();
+  const yesterday = addDays(today, -1);
+  const observances = useObservances(yesterday, addDays(today, DAYS_AHEAD));
+  const eclipses = useEclipses(
+    yesterday,
+    addDays(today, filter === 'eclipses' ? ECLIPSE_DAYS_AHEAD : DAYS_AHEAD),
+  );
+  const entries = useMemo(() => entriesOf(filter, observances, eclipses), [filter, observances, eclipses]);
+
+  // The list keeps its identity from minute to minute, and changes only when something ends.
+  const lastEnded = Math.max(
+    0,
+    ...entries
+      .filter(({ date }) => date < today)
+      .map(endOf)
+      .filter((end) => end <= now),
+  );
+  return useMemo(
+    () => entries.filter((entry) => entry.date >= today || endOf(entry) > lastEnded),
+    [entries, today, lastEnded],
+  );
+}

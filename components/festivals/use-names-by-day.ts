@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { withoutTwins } from '@/lib/festivals';
+import { useObservances } from '@/lib/state/festivals';
+import { useNames } from '@/lib/state/names';
+import type { CivilDate } from '@/lib/time';
+import { nameIn } from './wording';
+
+/** The names of each day's observances, for the dots of the month grid. */
+export function useFestivalNamesByDay(from: CivilDate, to: CivilDate): Partial<Record<CivilDate, string>> {
+  const names = useNames();
+  const observances = useObservances(from, to);
+  return useMemo(() => {
+    const byDay: Partial<Record<CivilDate, string>> = {};
+    for (const observance of withoutTwins(observances)) {
+      const { date } = observance.occurrence;
+      byDay[date] = [byDay[date], nameIn(names, observance)].filter(Boolean).join(', ');
+    }
+    return byDay;
+  }, [observances, names]);
+}

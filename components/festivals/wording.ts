@@ -1,0 +1,67 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { LocalEclipse } from '@/lib/eclipses';
+import type { Basis, Festival, Observance } from '@/lib/festivals';
+import { masaIn, pakshaOf } from '@/lib/panchang';
+import { RASHIS } from '@/lib/sky';
+import { useFestivals } from '@/lib/state/festivals';
+import { useNames } from '@/lib/state/names';
+import { useMonthSystem } from '@/lib/state/settings';
+import type { Names } from '@/lib/wording/names';
+
+export function nameIn(names: Names, { festival, occurrence }: Observance): string {
+  return names.festival(festival.id, occurrence.ownName ?? festival.name);
+}
+
+export function rashiName(t: TFunction, rashi: number): string {
+  return t(`sky.rashis.${RASHIS[rashi - 1]!}`);
+}
+
+/** The tithi, nakshatra or sign that an observance hangs on. */
+export function limbName(t: TFunction, names: Names, basis: Basis): string {
+  if (basis.type === 'ingress') return rashiName(t, basis.rashi);
+  return basis.type === 'tithi' ? names.tithi(basis.tithi) : names.nakshatra(basis.nakshatra);
+}
+
+/** The name of the festival that this one counts its date from; empty for any other rule. */
+export function useAnchorName({ rule }: Festival): string {
+  const names = useNames();
+  const { festivals } = useFestivals();
+  const anchor = rule.type === 'relative' && festivals.find(({ id }) => id === rule.festival);
+  return anchor ? names.festival(anchor.id, anchor.name) : '';
+}
+
+/** "Kartika Krishna Paksha, Chaturthi", in the user's month system. */
+export function useBasisLine({ festival, occurrence: { basis } }: Observance): string {
+  const { t } = useTranslation();
+  const names = useNames();
+  const system = useMonthSystem();
+  const name = useAnchorName(festival);
+  const { rule } = festival;
+  const limb = limbName(t, names, basis);
+
+  if (rule.type === 'relative') {
+    if (rule.days === 0) return t('festivals.basis.with', { name });
+    return t(`festivals.basis.${rule.days > 0 ? 'after' : 'before'}`, { name, count: Math.abs(rule.days) });
+  }
+  if (basis.type === 'ingress') return t('festivals.basis.ingress', { rashi: limb });
+  if (basis.type === 'nakshatra')
+    return t('festivals.basis.nakshatra', { nakshatra: limb, rashi: rashiName(t, basis.rashi) });
+  const masa = names.masa(masaIn(system, basis), basis.adhika);
+  // A rule that moves to a weekday is not kept on its tithi.
+  if (rule.type === 'tithi' && rule.move?.for === 'weekday') {
+    return t('festivals.basis.month', { masa, paksha: names.paksha(pakshaOf(basis.tithi)) });
+  }
+  return t('festivals.basis.tithi', { masa, paksha: names.paksha(pakshaOf(basis.tithi)), tithi: limb });
+}
+
+export function eclipseName(t: TFunction, { kind, type }: LocalEclipse['eclipse']): string {
+  return kind === 'solar'
+    ? t(`eclipses.name.solar.${type === 'penumbral' ? 'partial' : type}`)
+    : t(`eclipses.name.lunar.${type === 'annular' ? 'total' : type}`);
+}
+
+/** Named for what this city sees, if it sees any of it. */
+export function localEclipseName(t: TFunction, { eclipse, view }: LocalEclipse): string {
+  return eclipseName(t, { ...eclipse, type: view?.type ?? eclipse.type });
+}

@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+import table from '@/content/eclipses.json';
+import { routes } from '@/lib/contract';
+import {
+  type Eclipse,
+  eclipseNotices,
+  eclipseSchema,
+  type LocalEclipse,
+  localEclipse,
+  localEclipses,
+  type VisibleEclipse,
+} from '@/lib/eclipses';
+import type { CivilDate } from '@/lib/time';
+import { useContent, withPublished } from './content';
+import { useCity } from './settings';
+import { validRows } from './valid-rows';
+
+/** The route, with its rows left to be checked one at a time. */
+const PUBLISHED = {
+  ...routes.listEclipses,
+  reply: routes.listEclipses.reply.extend({ eclipses: z.array(z.unknown()) }),
+};
+
+function useEclipseTable(): readonly Eclipse[] {
+  const { data } = useContent(PUBLISHED, { edited: 'true' });
+  return useMemo(
+    () => withPublished(table as Eclipse[], validRows(eclipseSchema, data?.eclipses), data?.withdrawn),
+    [data],
+  );
+}
+
+export function useEclipses(from: CivilDate, to: CivilDate): LocalEclipse[] {
+  const eclipses = useEclipseTable();
+  const city = useCity();
+  return useMemo(() => localEclipses(eclipses, city, from, to), [eclipses, city, from, to]);
+}
+
+export function useEclipseNotices(date: CivilDate): VisibleEclipse[] {
+  const eclipses = useEclipseTable();
+  const city = useCity();
+  return useMemo(() => eclipseNotices(eclipses, city, date), [eclipses, city, date]);
+}
+
+export function useEclipse(id: string): LocalEclipse | null {
+  const eclipse = useEclipseTable().find((row) => row.id === id);
+  const city = useCity();
+  return useMemo(() => (eclipse ? localEclipse(eclipse, city) : null), [eclipse, city]);
+}
