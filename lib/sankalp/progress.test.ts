@@ -1,0 +1,172 @@
+import { describe, expect, test } from 'vitest';
+import { asDeleted, winningSankalp, withStatus } from './edit';
+import { historyOf } from './history';
+import { progressOf } from './progress';
+import type { Sankalp } from './schema';
+import { chooseTarget, isCounted, type TargetChoice } from './target';
+import { aSankalp, aSession, at, counted, DELHI, IN_DELHI } from './testing/builders';
+
+type Periods = Parameters<typeof counted>[1];
+
+const FRIDAY = at('2025-03-14');
+const daily = aSankalp({ single: aSession(3) });
+const weekly = aSankalp({ cadence: 'weekly', weekday: 2 });
+const ekadashi = aSankalp({ cadence: 'monthly', tithi: 11, paksha: 'krishna' });
+const split = aSankalp({ split: true, morning: aSession(2, '06:00'), evening: aSession(2, '19:00') });
+
+const progress = (sankalp: Sankalp, periods: Periods = {}, now = FRIDAY) =>
+  progressOf(sankalp, counted(sankalp, periods), now, IN_DELHI);
+
+describe('progress', () => {
+  test('may pass the goal, and is then next due tomorrow', () => {
+    expect(progress(daily, { '2025-03-14': 2 })).toMatchObject({
+      count: 2,
+      met: false,
+      nextDue: '2025-03-14',
+    });
+    expect(progress(daily, { '2025-03-14': 5 })).toMatchObject({
+      count: 5,
+      met: true,
+      fraction: 1,
+      nextDue: '2025-03-15',
+    });
+  });
+
+  test('fills a ring only with what each session needs', () => {
+    expect(progress(split, { '2025-03-14': [7, 0] })).toMatchObject({
+      count: 7,
+      goal: 4,
+      met: false,
+      fraction: 0.5,
+    });
+  });
+
+  test('of a weekly sankalp takes counts on any day of its week', () => {
+    expect(progress(weekly, {}, at('2025-03-10'))).toMatchObject({
+      takesCounts: true,
+      nextDue: '2025-03-11',
+    });
+    expect(progress(weekly)).toMatchObject({ takesCounts: true, nextDue: '2025-03-14' });
+    expect(progress(weekly, { '2025-W11': 1 }).nextDue).toBe('2025-03-18');
+  });
+
+  test('of a monthly sankalp takes counts only in its period', () => {
+    expect(progress(ekadashi, {}, at('2025-06-20', '23:59'))).toMatchObject({
+      takesCounts: false,
+      nextDue: '2025-06-21',
+    });
+    expect(progress(ekadashi, {}, at('2025-06-21', '00:00')).takesCounts).toBe(true);
+  });
+
+  test('of a paused sankalp takes nothing and is never due', () => {
+    expect(progress(withStatus(daily, 'paused', FRIDAY, IN_DELHI))).toMatchObject({
+      takesCounts: false,
+      nextDue: null,
+    });
+  });
+});
+
+describe('a recitation goes to', () => {
+  const choose = (all: ReturnType<typeof progress>[], choice: TargetChoice = {}, now = FRIDAY) =>
+    chooseTarget(all, choice, now, DELHI.tz);
+  const chosen = (...values: Parameters<typeof choose>) => choose(...values).target?.progress.sankalp;
+
+  test('the sankalp whose period ends first, unmet ones before met ones', () => {
+    expect(chosen([progress(weekly), progress(daily)])).toBe(daily);
+    expect(chosen([progress(daily, { '2025-03-14': 3 }), progress(weekly)])).toBe(weekly);
+    expect(chosen([progress(weekly, { '2025-W11': 1 }), progress(daily, { '2025-03-14': 3 })])).toBe(daily);
+  });
+
+  test('the one that the Reader was opened from, even if it is met', () => {
+    expect(chosen([progress(daily), progress(weekly, { '2025-W11': 1 })], { sankalpId: weekly.id })).toBe(
+      weekly,
+    );
+  });
+
+  test('another when that one is not due, which is said', () => {
+    const targeting = choose([progress(ekadashi), progress(daily)], { sankalpId: ekadashi.id });
+    expect(targeting).toMatchObject({
+      target: { progress: { sankalp: daily } },
+      notDue: { sankalp: ekadashi },
+    });
+  });
+
+  test('nothing when none is open', () => {
+    const paused = progress(withStatus(daily, 'paused', FRIDAY, IN_DELHI));
+    expect(choose([paused, progress(ekadashi)])).toMatchObject({
+      target: null,
+      choices: [],
+      notDue: { sankalp: ekadashi },
+    });
+    expect(choose([paused])).toEqual({ target: null, choices: [], notDue: null });
+  });
+
+  test('the morning before the midpoint of the two times and the evening after, unless switched', () => {
+    const slotAt = (time: string, choice = {}) =>
+      choose([progress(split)], choice, at('2025-03-14', time)).target?.session.slot;
+    expect([slotAt('00:10'), slotAt('12:29'), slotAt('12:30')]).toEqual(['morning', 'morning', 'evening']);
+    expect(slotAt('20:00', { sessionId: split.sessions[0]?.id })).toBe('morning');
+  });
+});
+
+test('a paath counts whole readings, or each chapter if the user picks that', () => {
+  expect([isCounted('chapter', 'reading'), isCounted('reading', 'reading')]).toEqual([false, true]);
+  expect([isCounted('chapter', 'chapter'), isCounted('reading', 'chapter')]).toEqual([true, true]);
+});
+
+describe('history', () => {
+  const MARCH = { from: '2025-03-01', to: '2025-03-31' };
+
+  test('gives each day since the start its outcome, and the goal that it had', () => {
+    let sankalp = aSankalp({}, at('2025-03-10'));
+    sankalp = withStatus(sankalp, 'paused', at('2025-03-12'), IN_DELHI);
+    sankalp = withStatus(sankalp, 'active', at('2025-03-12', '09:00'), IN_DELHI);
+    sankalp = aSankalp({ single: aSession(2) }, at('2025-03-13'), IN_DELHI, sankalp);
+    const counts = counted(sankalp, { '2025-03-10': 1, '2025-03-13': 1 });
+    const days = historyOf(sankalp, counts, { ...MARCH, to: '2025-03-15' }, FRIDAY, IN_DELHI);
+    expect(days.map(({ outcome, count, goal }) => `${outcome} ${count}/${goal}`)).toEqual([
+      'met 1/1',
+      'missed 0/1',
+      'paused 0/1',
+      'missed 1/2',
+      'open 0/2',
+      'upcoming 0/2',
+    ]);
+  });
+
+  test('keeps the days of an earlier cadence beside whole weeks', () => {
+    const sankalp = aSankalp(
+      { cadence: 'weekly', weekday: 2 },
+      at('2025-03-03'),
+      IN_DELHI,
+      aSankalp({}, at('2025-03-02')),
+    );
+    const periods = historyOf(sankalp, {}, { ...MARCH, to: '2025-03-05' }, FRIDAY, IN_DELHI);
+    expect(periods.map(({ firstDay, lastDay }) => [firstDay, lastDay])).toEqual([
+      ['2025-03-02', '2025-03-02'],
+      ['2025-03-03', '2025-03-03'],
+      ['2025-03-03', '2025-03-09'],
+    ]);
+  });
+
+  test('marks only the due days of a monthly sankalp', () => {
+    expect(
+      historyOf(ekadashi, {}, { from: '2025-06-01', to: '2025-06-30' }, at('2025-07-01'), IN_DELHI),
+    ).toMatchObject([{ firstDay: '2025-06-21', lastDay: '2025-06-21', outcome: 'missed' }]);
+  });
+});
+
+describe('of two copies of a sankalp', () => {
+  const renamed = aSankalp({ name: 'Renamed' }, FRIDAY, IN_DELHI, daily);
+
+  test('the later edit wins, even from a device whose clock is behind', () => {
+    const fromSlowClock = aSankalp({ name: 'Again' }, at('2025-03-02'), IN_DELHI, renamed);
+    expect([winningSankalp(daily, renamed), winningSankalp(renamed, daily)]).toEqual([renamed, renamed]);
+    expect(winningSankalp(fromSlowClock, renamed)).toBe(fromSlowClock);
+  });
+
+  test('a deletion wins over a later edit', () => {
+    const deleted = asDeleted(daily, at('2025-03-02'));
+    expect([winningSankalp(deleted, renamed), winningSankalp(renamed, deleted)]).toEqual([deleted, deleted]);
+  });
+});
