@@ -22,23 +22,18 @@ export function ReaderControls({
   const label = t(!atEnd ? 'reader.forward' : lastChapter ? 'reader.startAgain' : 'reader.nextChapter');
   return (
     <View className="flex-row gap-2">
+      {startOver && (
+        <IconButton framed icon="refresh-outline" label={t('reader.toTop')} onPress={startOver} />
+      )}
       {course.lineCount > 1 && (
-        <>
-          <IconButton
-            framed
-            icon="play-skip-back-outline"
-            label={t('reader.toTop')}
-            disabled={pass.line === 0}
-            onPress={startOver}
-          />
-          <IconButton
-            framed
-            icon="chevron-up"
-            label={t('reader.stepBack')}
-            disabled={pass.line === 0}
-            onPress={() => goTo(pass.line - 1)}
-          />
-        </>
+        <IconButton
+          framed
+          icon="chevron-up"
+          label={t('reader.stepBack')}
+          disabled={pass.line === 0}
+          onPress={() => goTo(pass.line - 1)}
+          className="w-14"
+        />
       )}
       <Touchable
         testID="forward"

@@ -21,8 +21,8 @@ export interface Reading extends ChapterLoad {
   atEnd: boolean;
   forward(): Step['completed'];
   goTo(line: number): void;
-  /** Begins a new pass at the top of this chapter. */
-  startOver(): void;
+  /** Begins a new pass at the top. Offered only on taking up a saved place, so a stray tap never costs a pass. */
+  startOver: (() => void) | null;
   /** Begins the following pass, unless this one has already given way to another. */
   restart(): void;
 }
@@ -61,7 +61,8 @@ export function usePass(entry: CatalogueEntry): Reading {
       return step.completed;
     },
     goTo: (line) => move(moveTo(latest.current ?? pass, line, course)),
-    startOver: () => move({ id: newPassId(), chapter, line: 0, finished: false }),
+    startOver:
+      moved || pass.line === 0 ? null : () => move({ id: newPassId(), chapter, line: 0, finished: false }),
     restart() {
       if ((latest.current ?? pass).id === pass.id) move(nextPass(pass, course, newPassId()));
     },

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Rows } from '@/components/ui/Rows';
+import { setAppearance, useSettings } from '@/lib/state/settings';
+import { formatMinutes } from '@/lib/time';
+import { Choice } from './Choice';
+
+const EXAMPLE_MINUTES = 18 * 60 + 30;
+
+export function DisplayCard(): ReactElement {
+  const { t } = useTranslation();
+  const appearance = useSettings((settings) => settings.appearance);
+  return (
+    <Card flush title={t('settings.display')}>
+      <Rows>
+        <View className="p-4">
+          <Choice
+            label={t('settings.appearance.label')}
+            values={['system', 'light', 'dark']}
+            labelOf={(value) => t(`settings.appearance.${value}`)}
+            value={appearance}
+            onChange={setAppearance}
+          />
+        </View>
+        <LinkRow
+          icon="time-outline"
+          title={t('settings.clock')}
+          summary={t('settings.clockFormat', { example: formatMinutes(EXAMPLE_MINUTES) })}
+        />
+      </Rows>
+    </Card>
+  );
+}
