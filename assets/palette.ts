@@ -86,6 +86,19 @@ export const grahaColors = {
   ketu: '#fb7185',
 } as const;
 
+/** Each globe of the orbit view: its ground, then its markings. */
+export const globeColors = {
+  sun: ['#ffd23f', '#ff9f1c'],
+  mercury: ['#c4bbb0', '#857b72'],
+  venus: ['#f6dc9c', '#dda85a'],
+  earth: ['#2f86e8', '#55b85c'],
+  mars: ['#e8683c', '#a63f22'],
+  jupiter: ['#f1dcb8', '#c47f4a'],
+  saturn: ['#efdca4', '#cfae6c'],
+  uranus: ['#a5eaee', '#7fd2de'],
+  neptune: ['#5a83f5', '#3d5fd6'],
+} as const;
+
 export const moonColors = { lit: '#f7e7b4', dark: '#24383b', rim: '#8a7a68' } as const;
 
 export const scrim = '#00000073';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { clearCalculationCaches } from '@/lib/sky';
 import { addDays, clockDayShift, formatClock, HOUR_MS, instantAt } from '@/lib/time';

@@ -1,0 +1,95 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { stage } from '@/assets/palette';
+import { DrawnLabel, Pinned } from '@/components/stage/Pinned';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { heliocentricLongitude, PLANETS } from '@/lib/sky';
+import { dragged, globeBox, labelBoxes, placeGlobe, type Viewpoint } from './orbit-layout';
+import { OrbitCanvas } from './OrbitCanvas';
+
+export { canDraw } from './OrbitCanvas';
+
+const FIRST_VIEWPOINT: Viewpoint = { turn: 0, lean: 0.55 };
+/** A press of a turn button does what a drag of this many pixels would. */
+const BUTTON_DRAG = 40;
+/** A generous width for one character of a name, since text cannot be measured before it is placed. */
+const CHARACTER_WIDTH = 7;
+
+export interface OrbitsProps {
+  at: number;
+  width: number;
+  height: number;
+}
+
+/** This module brings in three.js, so it is only ever loaded by `import()`. */
+export function Orbits({ at, width, height }: OrbitsProps): ReactElement {
+  const { t } = useTranslation();
+  const visible = useIsFocused();
+  const [viewpoint, setViewpoint] = useState(FIRST_VIEWPOINT);
+  const globes = useMemo(
+    () => [
+      placeGlobe('sun', 0),
+      ...PLANETS.map((planet) => placeGlobe(planet, heliocentricLongitude(planet, at))),
+    ],
+    [at],
+  );
+
+  const pixelsPerUnit = Math.min(width, height - 40) / 200;
+  const names = PLANETS.map((planet) => t(`sky.planets.${planet}`));
+  const boxes = globes.map((globe) => globeBox(globe, viewpoint, pixelsPerUnit));
+  const labels = labelBoxes(
+    boxes.slice(1),
+    names.map((name) => name.length * CHARACTER_WIDTH + 8),
+    boxes,
+    width,
+  );
+
+  const drag = (x: number, y: number): void => setViewpoint((before) => dragged(before, { x, y }));
+  const pan = Gesture.Pan()
+    .withTestId('orbits-drag')
+    .runOnJS(true)
+    .minDistance(1)
+    .onChange(({ changeX, changeY }) => drag(changeX, changeY));
+  const turnButton = (icon: IconName, label: string, pixels: number): ReactElement => (
+    <Touchable aria-label={label} onPress={() => drag(pixels, 0)} className="items-center justify-center">
+      <Icon name={icon} color={stage.text} />
+    </Touchable>
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={pan}>
+        <View
+          testID="orbits"
+          accessible
+          role="img"
+          aria-label={t('sky.orbitsPicture')}
+          collapsable={false}
+          className="items-center justify-center"
+          style={{ width, height }}
+        >
+          <OrbitCanvas {...{ globes, viewpoint, width, height, pixelsPerUnit, visible }} />
+          {labels.map((label, index) => (
+            <Pinned key={PLANETS[index]} at={label}>
+              <DrawnLabel scale={1.18} style={{ textShadowColor: stage.bottom, textShadowRadius: 3 }}>
+                {names[index]}
+              </DrawnLabel>
+            </Pinned>
+          ))}
+        </View>
+      </GestureDetector>
+      <View className="flex-row items-center self-stretch px-1">
+        {turnButton('arrow-undo-outline', t('sky.turnLeft'), -BUTTON_DRAG)}
+        <Text variant="caption" color={stage.quiet} className="flex-1 text-center">
+          {t('sky.orbitsHint')}
+        </Text>
+        {turnButton('arrow-redo-outline', t('sky.turnRight'), BUTTON_DRAG)}
+      </View>
+    </>
+  );
+}
