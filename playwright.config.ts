@@ -9,8 +9,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  // The stand-in loads JSON by `import()`, which Node refuses unless it is compiled to `require`.
-  '@playwright/test': { babelPlugins: [[require.resolve('babel-plugin-dynamic-import-node')]] },
   use: {
     launchOptions: launchOptions(),
     viewport: { width: 390, height: 844 },
