@@ -5,11 +5,13 @@ import { AppFrame } from '@/components/shell/AppFrame';
 import { AppStack } from '@/components/shell/AppStack';
 import { useStartUp } from '@/components/shell/use-start-up';
 import { devicePorts } from '@/lib/platform';
+import { keepOfflineCopy } from '@/lib/platform/offline-copy';
 import { providePorts } from '@/lib/state/runtime';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/recovery/RecoveryScreen';
 
 providePorts(devicePorts);
+keepOfflineCopy();
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {

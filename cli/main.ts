@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { addConsoleCommand } from './commands/console';
 import { addDayCommand } from './commands/day';

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const DEVELOPMENT_API_PORT = 4108;
+/** Where `panchang serve` listens by default. */
+const DEVELOPMENT_API_PORT = 8108;
 
 const extra: { apiUrl?: string; sentryDsn?: string; hasMapKey?: Record<string, boolean> } =
   Constants.expoConfig?.extra ?? {};

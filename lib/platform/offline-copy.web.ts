@@ -1,0 +1,15 @@
+import { Workbox } from 'workbox-window';
+
+/** Registers the service worker that keeps the app in the browser. */
+export function keepOfflineCopy(): void {
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const worker = new Workbox('/sw.js');
+  // A new release takes over at once only if the user has not begun anything; otherwise on the next visit.
+  worker.addEventListener('waiting', () => {
+    if (navigator.userActivation?.hasBeenActive) return;
+    worker.addEventListener('controlling', () => location.reload());
+    worker.messageSkipWaiting();
+  });
+  // Private windows refuse, and the app then works online only.
+  worker.register().catch(() => undefined);
+}
