@@ -10,7 +10,7 @@ export const FRIDAY = '2025-03-14T09:00:00+05:30';
 export async function openApp(page, path = '/', { now = FRIDAY, ...settings } = {}) {
   await page.clock.install({ time: new Date(now) });
   await page.addInitScript((stored) => {
-    if (localStorage.length === 0) localStorage.setItem('settings', stored);
+    if (!localStorage.getItem('settings')) localStorage.setItem('settings', stored);
   }, storedSettings(settings));
   await page.goto(path);
   await page.getByRole('button').first().waitFor();
