@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Rows } from '@/components/ui/Rows';
+import { useAccount } from '@/lib/state/account';
+import { EmailAddress } from './EmailAddress';
+import { SignInRow } from './SignInRow';
+
+export function AccountCard(): ReactElement {
+  const { t } = useTranslation();
+  const { status, user } = useAccount();
+  return (
+    <Card flush testID="account-card" title={t('account.title')}>
+      <Rows>
+        {user && (
+          <LinkRow icon="person-circle-outline" title={t('account.yours')}>
+            <EmailAddress>{user.email}</EmailAddress>
+          </LinkRow>
+        )}
+        {status !== 'signedIn' && <SignInRow />}
+        {user && (
+          <LinkRow
+            icon="trash-outline"
+            title={t('account.delete.title')}
+            onPress={() => router.push('/delete-account')}
+          />
+        )}
+      </Rows>
+    </Card>
+  );
+}

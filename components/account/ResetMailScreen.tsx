@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { emailSchema } from '@/lib/contract';
+import { requestPasswordReset, useAccount } from '@/lib/state/account';
+import { EmailField } from './EmailField';
+import { ProblemNotice } from './ProblemNotice';
+import { useAction } from './use-action';
+import { useChecked } from './use-checked';
+
+/** Asks for the mail that holds a link to `NewPasswordScreen`. */
+export function ResetMailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const email = useChecked(emailSchema, useAccount().user?.email);
+  const action = useAction();
+  const [sent, setSent] = useState(false);
+
+  async function send(): Promise<void> {
+    const address = email.check();
+    if (address === null) return;
+    const outcome = await action.run(() => requestPasswordReset(address));
+    if (outcome) setSent(outcome.ok);
+  }
+
+  return (
+    <StackScreen
+      title={t('account.reset.title')}
+      footer={
+        <>
+          <ProblemNotice problem={action.problem} />
+          <Button
+            testID="submit"
+            kind="action"
+            label={sent ? t('account.reset.sendAgain') : t('account.reset.send')}
+            busy={action.busy}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      <Page reading>
+        <Text tone="quiet">{t('account.reset.how')}</Text>
+        <EmailField {...email.field} onSubmitEditing={send} />
+        {sent && <Notice tone="good" icon="mail-outline" message={t('account.reset.sent')} />}
+      </Page>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Segmented } from '@/components/ui/Segmented';
+import { goBack, StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { signInSchema, signUpSchema } from '@/lib/contract';
+import { signIn, signUp, useAccount, usePasswordResetOffered } from '@/lib/state/account';
+import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
+import { ProblemNotice } from './ProblemNotice';
+import { useAction } from './use-action';
+import { useChecked } from './use-checked';
+import { useWhileShown } from './use-while-shown';
+
+const MODES = {
+  signIn: { schema: signInSchema, enter: signIn },
+  signUp: { schema: signUpSchema, enter: signUp },
+};
+type Mode = keyof typeof MODES;
+
+interface SignInScreenProps {
+  /** Given when this stands in for a screen that needs an account, which then takes its place. */
+  standIn?: { title: string; reason: string; offersSignUp: boolean };
+}
+
+export function SignInScreen({ standIn }: SignInScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { status, user } = useAccount();
+  const resetOffered = usePasswordResetOffered();
+  const [mode, setMode] = useState<Mode>('signIn');
+  const { schema, enter } = MODES[mode];
+  const email = useChecked(schema.shape.email, user?.email);
+  const password = useChecked(schema.shape.password);
+  const passwordInput = useRef<TextInput>(null);
+  const action = useAction();
+  const whileShown = useWhileShown();
+
+  async function submit(): Promise<void> {
+    const [address, secret] = [email.check(), password.check()];
+    if (address === null || secret === null) return;
+    const outcome = await action.run(() => enter({ email: address, password: secret }));
+    if (outcome?.ok && !standIn) whileShown(goBack);
+  }
+
+  return (
+    <StackScreen
+      title={standIn?.title ?? t('account.title')}
+      footer={
+        <>
+          <ProblemNotice problem={action.problem} />
+          <Button
+            testID="submit"
+            kind="action"
+            label={t(`account.mode.${mode}`)}
+            busy={action.busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Page reading>
+        {status === 'expired' ? (
+          <Notice tone="accent" message={t('account.expired')} />
+        ) : (
+          <Text tone="quiet">{standIn?.reason ?? t('account.why')}</Text>
+        )}
+        {standIn?.offersSignUp !== false && (
+          <Segmented<Mode>
+            label={t('account.title')}
+            options={(['signIn', 'signUp'] as const).map((value) => ({
+              value,
+              label: t(`account.mode.${value}`),
+            }))}
+            value={mode}
+            onChange={(next) => {
+              setMode(next);
+              action.clear();
+            }}
+          />
+        )}
+        <EmailField {...email.field} onSubmitEditing={() => passwordInput.current?.focus()} />
+        <PasswordField
+          {...password.field}
+          ref={passwordInput}
+          isNew={mode === 'signUp'}
+          onSubmitEditing={submit}
+        />
+        {resetOffered && mode === 'signIn' && (
+          <Button kind="plain" label={t('account.forgot')} onPress={() => router.push('/reset-password')} />
+        )}
+      </Page>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+const CODES = ['invalid_email', 'password_too_short', 'password_too_long'] as const;
+
+export interface Checked {
+  field: { value: string; onChangeText: (typed: string) => void; error?: string };
+  /** The value to send; or null, and the field shows its error until it is edited. */
+  check(): string | null;
+}
+
+/** A text field that is checked by the server's own schema. */
+export function useChecked(schema: z.ZodType<string>, initial = ''): Checked {
+  const { t } = useTranslation();
+  const [value, setValue] = useState(initial);
+  const [refused, setRefused] = useState<string | null>(null);
+  const { data, error } = schema.safeParse(value);
+  const code = CODES.find((known) => known === error?.issues[0]?.message);
+  const message = value === '' ? t('account.required') : code && t(`errors.${code}`);
+  return {
+    field: { value, onChangeText: setValue, error: error && refused === value ? message : undefined },
+    check() {
+      setRefused(value);
+      return data ?? null;
+    },
+  };
+}
