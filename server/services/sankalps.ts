@@ -1,10 +1,9 @@
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import { LIMITS } from '@/lib/contract';
-import type { Sankalp } from '@/lib/sankalp/schema';
+import { winningSankalp, type Sankalp } from '@/lib/sankalp';
 import type { Db } from '../db/database';
 import { reminder, sankalp, sankalpSession } from '../db/schema';
 import { asUser } from './as-user';
-import { isLater } from './later-edit';
 import { Refusal } from './refusal';
 
 /** Oldest first, deleted ones included. One query, so that a sankalp and its sessions are of the same edit. */
@@ -32,7 +31,7 @@ export async function readSankalps(db: Db, userId: string, onlyId?: string): Pro
 export function saveSankalp(db: Db, userId: string, incoming: Sankalp): Promise<Sankalp> {
   return asUser(db, userId, async (tx) => {
     const [stored] = await readSankalps(tx, userId, incoming.id);
-    if (stored && (stored.deletedAt || !(incoming.deletedAt || isLater(incoming, stored)))) return stored;
+    if (stored && winningSankalp(incoming, stored) === stored) return stored;
     if (!stored) await checkRoom(tx, userId, incoming);
 
     const { sessions, ...row } = incoming;

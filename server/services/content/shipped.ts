@@ -1,3 +1,4 @@
+import eclipses from '@/content/eclipses.json';
 import descriptions from '@/content/festivals/descriptions.json';
 import rules from '@/content/festivals/rules.json';
 import { catalogue, loadChapter } from '@/content/texts';
@@ -33,6 +34,6 @@ export async function shippedContent(): Promise<ShippedContent> {
   return {
     texts: await Promise.all(catalogue.map(withChapters)),
     festivals: (rules as Festival[]).map((row) => ({ ...row, description: described[row.id] })),
-    eclipses: [],
+    eclipses: eclipses as Eclipse[],
   };
 }
