@@ -1,29 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Columns } from '@/components/ui/Columns';
-import { useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/state/clock';
-import { useDescriptions } from '@/lib/state/festivals';
-import { useDates, useLocalizer } from '@/lib/state/wording';
+import { useDates } from '@/lib/state/wording';
 import type { Entry, Row } from './agenda';
 import { EclipseCard } from './EclipseCard';
 import { FestivalCard } from './FestivalCard';
 
 function EntryCard({ entry }: { entry: Entry }): ReactElement {
   const today = useToday();
-  const { desktop } = useLayout();
-  const { own } = useLocalizer();
-  const descriptions = useDescriptions();
   if ('eclipse' in entry) return <EclipseCard eclipse={entry.eclipse} />;
-  const description = desktop ? descriptions.of(entry.observance.festival) : undefined;
-  return (
-    <FestivalCard
-      observance={entry.observance}
-      breaksToday={entry.date < today}
-      meaning={description && own(description.meaning)}
-    />
-  );
+  return <FestivalCard observance={entry.observance} breaksToday={entry.date < today} />;
 }
 
 export const AgendaRow = memo(function AgendaRow({

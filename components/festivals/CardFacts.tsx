@@ -12,7 +12,7 @@ export function CardFacts({ facts }: { facts: Fact[] }): ReactElement | null {
       <View className="gap-0.5 border-t border-hairline pt-2">
         {facts.map(([label, value]) => (
           <View key={label} className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <Text variant="caption" tone="quiet" className="shrink">
+            <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.5} className="shrink">
               {label}
             </Text>
             <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.5} className="shrink">

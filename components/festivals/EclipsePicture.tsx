@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, RadialGradient, Stop } from 'react-native-svg';
 import { grahaColors, hero, stage } from '@/assets/palette';
 import { NightStage } from '@/components/ui/Backdrops';
@@ -32,34 +33,38 @@ export function EclipsePicture({ eclipse, view }: LocalEclipse): ReactElement {
   const copper = !solar && type === 'total';
   const light = solar ? grahaColors.sun : copper ? grahaColors.jupiter : grahaColors.moon;
   const { shift, radius, opacity } = COVERS[type];
-  const [glow, disc] = [`glow-${eclipse.id}`, `disc-${eclipse.id}`];
+  // A browser ignores a gradient whose id is first met on a hidden screen.
+  const id = useId().replace(/\W/g, '');
+  const [glow, disc] = [`glow${id}`, `disc${id}`];
   return (
     <NightStage aria-hidden className="aspect-[3/4] w-full rounded-sm border-0">
-      <Svg width="100%" height="100%" viewBox="0 0 120 160">
-        <Defs>
-          <RadialGradient id={glow}>
-            <Stop offset={0.45} stopColor={light} stopOpacity={solar ? 0.7 : 0.3} />
-            <Stop offset={1} stopColor={light} stopOpacity={0} />
-          </RadialGradient>
-          <ClipPath id={disc}>
-            <Circle {...CENTRE} r={RADIUS + 0.3} />
-          </ClipPath>
-        </Defs>
-        {STARS.map(([cx, cy], index) => (
-          <Circle key={index} cx={cx} cy={cy} r={index % 3 ? 0.6 : 1} fill={stage.quiet} />
-        ))}
-        <Circle {...CENTRE} r={56} fill={`url(#${glow})`} />
-        <Circle {...CENTRE} r={RADIUS} fill={light} />
-        <G clipPath={`url(#${disc})`}>
-          <Circle
-            cx={CENTRE.cx + shift}
-            cy={CENTRE.cy - shift}
-            r={radius}
-            fill={copper ? hero.seasons[4] : stage.bottom}
-            opacity={copper ? 0.75 : opacity}
-          />
-        </G>
-      </Svg>
+      <View className="flex-1">
+        <Svg width="100%" height="100%" viewBox="0 0 120 160">
+          <Defs>
+            <RadialGradient id={glow}>
+              <Stop offset={0.45} stopColor={light} stopOpacity={solar ? 0.7 : 0.3} />
+              <Stop offset={1} stopColor={light} stopOpacity={0} />
+            </RadialGradient>
+            <ClipPath id={disc}>
+              <Circle {...CENTRE} r={RADIUS + 0.3} />
+            </ClipPath>
+          </Defs>
+          {STARS.map(([cx, cy], index) => (
+            <Circle key={index} cx={cx} cy={cy} r={index % 3 ? 0.6 : 1} fill={stage.quiet} />
+          ))}
+          <Circle {...CENTRE} r={56} fill={`url(#${glow})`} />
+          <Circle {...CENTRE} r={RADIUS} fill={light} />
+          <G clipPath={`url(#${disc})`}>
+            <Circle
+              cx={CENTRE.cx + shift}
+              cy={CENTRE.cy - shift}
+              r={radius}
+              fill={copper ? hero.seasons[4] : stage.bottom}
+              opacity={copper ? 0.75 : opacity}
+            />
+          </G>
+        </Svg>
+      </View>
     </NightStage>
   );
 }

@@ -4,15 +4,14 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { Festival } from '@/lib/festivals';
-import { useDescriptions } from '@/lib/state/festivals';
+import type { Observance } from '@/lib/festivals';
+import { useDescription } from '@/lib/state/festivals';
 import { useLocalizer } from '@/lib/state/wording';
 
-export function FestivalAbout({ festival }: { festival: Festival }): ReactElement | null {
+export function FestivalAbout({ observance }: { observance: Observance }): ReactElement | null {
   const { t } = useTranslation();
   const { own } = useLocalizer();
-  const { of, failed, retry } = useDescriptions();
-  const description = of(festival);
+  const { description, ownMeaning, failed, retry } = useDescription(observance);
   if (!description) {
     return failed ? (
       <Notice
@@ -28,6 +27,7 @@ export function FestivalAbout({ festival }: { festival: Festival }): ReactElemen
           <Text variant="heading" role="heading" tone="emphasis">
             {t(`festivals.about.${part}`)}
           </Text>
+          {part === 'meaning' && ownMeaning && <Text>{own(ownMeaning)}</Text>}
           <Text>{own(description[part])}</Text>
         </View>
       ))}

@@ -1,18 +1,22 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import type { Observance } from '@/lib/festivals';
+import type { FestivalOccurrence, Observance } from '@/lib/festivals';
 import { useNames } from '@/lib/state/names';
+import { useCity } from '@/lib/state/settings';
 import { useDates } from '@/lib/state/wording';
+import { clockDate } from '@/lib/time';
 import type { DateWording } from '@/lib/wording/dates';
 import { CardFacts, type Fact } from './CardFacts';
+import { FestivalMeaning } from './FestivalMeaning';
 import { FestivalPicture } from './FestivalPicture';
 import { openFestival } from './links';
 import { PictureCard } from './PictureCard';
 import { nameIn, useBasisLine } from './wording';
 
-function factsOf(t: TFunction, dates: DateWording, { festival, occurrence }: Observance): Fact[] {
+function factsOf(t: TFunction, dates: DateWording, tz: string, { festival, occurrence }: Observance): Fact[] {
   const { date, basis, fastStart, fastEnd, pujaWindow, bhadraEnd } = occurrence;
   if (fastStart !== null) {
     return [
@@ -20,23 +24,37 @@ function factsOf(t: TFunction, dates: DateWording, { festival, occurrence }: Obs
       [t('festivals.fastBreaks'), fastEnd === null ? t('festivals.noMoonrise') : dates.time(fastEnd, date)],
     ];
   }
-  if (pujaWindow) return [[t('festivals.puja'), dates.range(pujaWindow, date)]];
+  if (pujaWindow) {
+    // "11:40 PM to 12:31 AM" needs no word about the day, and a card has little room.
+    const startsOnTheDay = clockDate(pujaWindow.start, tz) === date;
+    return [[t('festivals.puja'), dates.range(pujaWindow, startsOnTheDay ? undefined : date)]];
+  }
   if (bhadraEnd !== null) return [[t('festivals.bhadraEnds'), dates.time(bhadraEnd, date)]];
   if (festival.rule.type === 'relative') return [];
   return [[t(`festivals.ends.${basis.type}`), dates.time(basis.end, date)]];
+}
+
+function breakFact(t: TFunction, dates: DateWording, { fastEnd, paranaEnd }: FestivalOccurrence): Fact[] {
+  if (fastEnd === null) return [];
+  return [
+    [
+      t('festivals.breakToday'),
+      paranaEnd === null ? dates.time(fastEnd) : dates.range({ start: fastEnd, end: paranaEnd }),
+    ],
+  ];
 }
 
 interface FestivalCardProps {
   observance: Observance;
   /** Yesterday's fast, still to be broken. */
   breaksToday?: boolean;
-  /** A few lines on what it means, where the card is wide enough. */
-  meaning?: string;
 }
 
-export function FestivalCard({ observance, breaksToday, meaning }: FestivalCardProps): ReactElement {
+export function FestivalCard({ observance, breaksToday }: FestivalCardProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
+  const { desktop } = useLayout();
+  const { tz } = useCity();
   const basisLine = useBasisLine(observance);
   const { festival, occurrence } = observance;
   return (
@@ -44,19 +62,15 @@ export function FestivalCard({ observance, breaksToday, meaning }: FestivalCardP
       testID="festival-card"
       picture={<FestivalPicture festival={festival} size="card" />}
       date={occurrence.date}
-      status={breaksToday ? t('festivals.breakToday') : undefined}
+      status={breaksToday ? t('festivals.endsToday') : undefined}
       title={nameIn(useNames(), observance)}
       onPress={() => openFestival(occurrence)}
     >
       <Text variant="secondary" tone="quiet" maxFontSizeMultiplier={1.5}>
         {basisLine}
       </Text>
-      {meaning !== undefined && (
-        <Text variant="secondary" className="mt-1">
-          {meaning}
-        </Text>
-      )}
-      <CardFacts facts={factsOf(t, dates, observance)} />
+      {desktop && <FestivalMeaning observance={observance} />}
+      <CardFacts facts={breaksToday ? breakFact(t, dates, occurrence) : factsOf(t, dates, tz, observance)} />
       {occurrence.nominalSun && (
         <Text variant="caption" tone="quiet">
           {t('festivals.nominalSun')}

@@ -65,7 +65,7 @@ export function FestivalPill({ date }: { date: CivilDate }): ReactElement | null
       ))}
       {fast && (
         <HeroPill
-          icon="restaurant-outline"
+          icon="water-outline"
           label={t('festivals.paranaPill', {
             range: dates.range({ start: fast.fastEnd!, end: fast.paranaEnd! }, date),
           })}

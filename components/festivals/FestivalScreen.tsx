@@ -12,12 +12,13 @@ import { FestivalAbout } from './FestivalAbout';
 import { FestivalHeading } from './FestivalHeading';
 import { FestivalPicture } from './FestivalPicture';
 import { FestivalTimes } from './FestivalTimes';
+import { RelatedText } from './RelatedText';
 import { ReminderSwitch } from './ReminderSwitch';
 import { WhyThisDate } from './WhyThisDate';
 
 const PICTURE_RATIO = 3 / 4;
 /** Shares of the screen's height: above the text on a phone, beside it on a tablet. */
-const PICTURE_HEIGHT = { above: 0.44, beside: 0.75 };
+const PICTURE_HEIGHT = { above: 0.44, beside: 0.68 };
 
 export function FestivalScreen({ id, date }: { id: string; date?: string }): ReactElement {
   const { t } = useTranslation();
@@ -38,25 +39,32 @@ export function FestivalScreen({ id, date }: { id: string; date?: string }): Rea
   }
 
   const { festival } = observance;
-  const maxWidth = height * PICTURE_HEIGHT[tablet ? 'beside' : 'above'] * PICTURE_RATIO;
+  const picture = (
+    <HeroBackdrop className="items-center p-3">
+      <View
+        className="w-full"
+        style={{ maxWidth: height * PICTURE_HEIGHT[tablet ? 'beside' : 'above'] * PICTURE_RATIO }}
+      >
+        <FestivalPicture festival={festival} size="detail" />
+      </View>
+    </HeroBackdrop>
+  );
   return (
     <StackScreen title={t(`festivals.kind.${festival.kind}`)}>
-      <Page>
-        <View className={tablet ? 'w-full max-w-[1100px] flex-row items-start gap-6 self-center' : 'gap-3'}>
-          <HeroBackdrop className={tablet ? 'flex-1 items-center p-4' : 'items-center p-3'}>
-            <View className="w-full" style={{ maxWidth }}>
-              <FestivalPicture festival={festival} size="detail" />
-            </View>
-          </HeroBackdrop>
-          <View className={tablet ? 'flex-1 gap-3' : 'gap-3'}>
+      <View className="w-full max-w-[1100px] flex-1 flex-row self-center">
+        {tablet && <View className="flex-1 py-4 pl-4">{picture}</View>}
+        <View className="flex-1">
+          <Page reading>
+            {!tablet && picture}
             <FestivalHeading observance={observance} />
             <FestivalTimes observance={observance} />
             <ReminderSwitch festival={festival} />
-            <FestivalAbout festival={festival} />
+            <FestivalAbout observance={observance} />
+            <RelatedText festival={festival} />
             <WhyThisDate observance={observance} />
-          </View>
+          </Page>
         </View>
-      </Page>
+      </View>
     </StackScreen>
   );
 }

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import type { Observance } from '@/lib/festivals';
-import { useDescriptions } from '@/lib/state/festivals';
+import { useDescription } from '@/lib/state/festivals';
 import { useCity } from '@/lib/state/settings';
 import { useDates, useLocalizer } from '@/lib/state/wording';
 import { clockDate } from '@/lib/time';
@@ -19,16 +19,13 @@ function Reason({ children }: { children: string }): ReactElement {
 }
 
 /** The fast, parana and puja times that the observance has. */
-export function FestivalTimes({
-  observance: { festival, occurrence },
-}: {
-  observance: Observance;
-}): ReactElement {
+export function FestivalTimes({ observance }: { observance: Observance }): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
   const { tz } = useCity();
   const { own } = useLocalizer();
-  const breakNote = useDescriptions().of(festival)?.breakNote;
+  const breakNote = useDescription(observance).description?.breakNote;
+  const { festival, occurrence } = observance;
   const { date, fastStart, fastEnd, paranaEnd, pujaWindow, bhadraEnd } = occurrence;
   const dayOf = (ms: number): string => dates.short(clockDate(ms, tz));
 
@@ -55,7 +52,7 @@ export function FestivalTimes({
           ) : (
             <Tile
               testID="fast-break"
-              icon={festival.breakRule === 'moonrise' ? 'moon-outline' : 'restaurant-outline'}
+              icon={festival.breakRule === 'moonrise' ? 'moon-outline' : 'water-outline'}
               caption={t('festivals.fastBreaks')}
               value={dates.time(fastEnd)}
               note={dayOf(fastEnd)}

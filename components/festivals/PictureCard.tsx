@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { shadows } from '@/assets/palette';
+import { useLayout } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -31,6 +32,8 @@ export function PictureCard({
 }: PictureCardProps): ReactElement {
   const dates = useDates();
   const today = useToday();
+  const { cramped } = useLayout();
+  const when = status ?? dates.relative(date, today);
   return (
     <Touchable
       testID={testID}
@@ -38,7 +41,7 @@ export function PictureCard({
       className="grow flex-row overflow-hidden rounded-xl border border-hairline bg-panel"
       style={{ boxShadow: shadows.card }}
     >
-      <View className="w-2/5 max-w-52 justify-center bg-well p-2">{picture}</View>
+      <View className={`w-2/5 max-w-52 bg-well p-2 ${cramped ? '' : 'justify-center'}`}>{picture}</View>
       <View testID="card-details" className="flex-1 gap-0.5 p-3">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text
@@ -50,15 +53,15 @@ export function PictureCard({
           >
             {dates.short(date)}
           </Text>
-          {status !== undefined || date === today ? (
-            <Pill tone="accent" label={status ?? dates.relative(date, today)} />
+          {(status !== undefined || date === today) && !cramped ? (
+            <Pill tone="accent" label={when} />
           ) : (
-            <Text variant="caption" tone="quiet" className="shrink">
-              {dates.relative(date, today)}
+            <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.5} className="shrink">
+              {when}
             </Text>
           )}
         </View>
-        <Text testID="card-title" variant="title" scale={0.9} maxFontSizeMultiplier={1.2}>
+        <Text testID="card-title" variant="title" scale={0.9} maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
         {children}

@@ -19,7 +19,9 @@ describe('bundled festivals', () => {
   it('keep Hindi in Devanagari and English out of it', () => {
     const pairs = rows.flatMap(({ name, description, ownNames }) => [
       name,
-      ...Object.values(description ?? {}),
+      description!.meaning,
+      description!.practice,
+      ...Object.values(description!.ownMeanings ?? {}),
       ...(typeof ownNames === 'string' ? [] : Object.values(ownNames ?? {})),
     ]);
     expect(pairs.filter(({ en, hi }) => /[\u0900-\u097f]/.test(en) || /[a-z]/i.test(hi))).toEqual([]);
@@ -31,6 +33,11 @@ describe('bundled festivals', () => {
     expect(rows.flatMap(({ hides }) => hides ?? []).filter((id) => !ids.includes(id))).toEqual([]);
     expect(rows.map(({ picture }) => picture).filter((id) => !(id in artwork))).toEqual([]);
     expect(rows.flatMap(({ textId }) => textId ?? []).filter((id) => !hasText(id))).toEqual([]);
+  });
+
+  it('give each Ekadashi a meaning of its own', () => {
+    const { ownNames, description } = rows.find(({ id }) => id === 'ekadashi')!;
+    expect(Object.keys(description!.ownMeanings!)).toEqual(Object.keys(ownNames!));
   });
 
   it.each([

@@ -38,14 +38,15 @@ function placementsOf(
   }
 }
 
-function ownNameKey(basis: Basis): string {
+/** An occurrence's key in `ownNames` and `ownMeanings`. */
+export function ownKey(basis: Basis): string {
   if (basis.type !== 'tithi') return RASHIS[basis.rashi - 1]!;
   return `${basis.adhika ? 'adhika' : MASAS[basis.masa - 1]}-${pakshaOf(basis.tithi)}`;
 }
 
 function ownNameOf({ ownNames }: Festival, all: readonly Festival[], basis: Basis): Bilingual | null {
   const names = typeof ownNames === 'string' ? all.find(({ id }) => id === ownNames)?.ownNames : ownNames;
-  return names && typeof names !== 'string' ? (names[ownNameKey(basis)] ?? null) : null;
+  return names && typeof names !== 'string' ? (names[ownKey(basis)] ?? null) : null;
 }
 
 /** One observance's dates from `from` to `to`, both included. `all` holds the rows that it may refer to. */

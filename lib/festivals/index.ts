@@ -1,5 +1,5 @@
 export { chooseEkadashi } from './ekadashi';
-export { byDate, festivalOccurrences, occurrencesOf } from './evaluate';
+export { byDate, festivalOccurrences, occurrencesOf, ownKey } from './evaluate';
 export {
   differentDateInIndia,
   isKeptBy,

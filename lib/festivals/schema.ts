@@ -9,7 +9,10 @@ const bilingual = z.object({ en: words, hi: words }).catchall(words);
 export const descriptionSchema = z.object({
   meaning: bilingual,
   practice: bilingual,
+  /** Shown beside the time at which the fast breaks. */
   breakNote: bilingual.optional(),
+  /** What sets each occurrence apart, keyed like `ownNames`. */
+  ownMeanings: z.record(z.string(), bilingual).optional(),
 });
 
 /** One row of the Festival table. Optional columns may be null or absent. */

@@ -4,14 +4,17 @@ import { z } from 'zod';
 import rules from '@/content/festivals/rules.json';
 import { routes } from '@/lib/contract';
 import {
+  type Bilingual,
   differentDateInIndia,
   type Festival,
   type FestivalDescription,
+  type FestivalOccurrence,
   festivalSchema,
   type Observance,
   observancesFor,
   occurrenceNear,
   occurrencesOf,
+  ownKey,
   reckonedBy,
 } from '@/lib/festivals';
 import { addDays, type CivilDate, isSupportedDate } from '@/lib/time';
@@ -20,6 +23,8 @@ import { bundledQuery, queryClient, useContent, withPublished } from './content'
 import { useCity, useSettings } from './settings';
 import { validRows } from './valid-rows';
 
+/** Searched first, so that a monthly vrat is not worked out for years ahead. */
+const USUAL_WAIT_DAYS = 35;
 /** Vaikuntha Ekadashi can skip a whole civil year. */
 const LONGEST_WAIT_DAYS = 800;
 
@@ -74,28 +79,35 @@ export function useObservance(id: string, date: string | undefined): ObservanceD
     const all = reckonedBy(festivals, tradition);
     const festival = all.find((row) => row.id === id);
     if (!festival || (date !== undefined && !isSupportedDate(date))) return null;
-    const next = (days: number) => occurrencesOf(festival, all, city, today, addDays(today, days))[0];
+    const next = (days: number): FestivalOccurrence | undefined =>
+      occurrencesOf(festival, all, city, today, addDays(today, days))[0];
     const occurrence = date
       ? occurrenceNear(festival, all, city, date)
-      : (next(35) ?? next(LONGEST_WAIT_DAYS));
+      : (next(USUAL_WAIT_DAYS) ?? next(LONGEST_WAIT_DAYS));
     return occurrence
       ? { festival, occurrence, dateInIndia: differentDateInIndia({ festival, occurrence }, all) }
       : null;
   }, [festivals, tradition, id, date, city, today]);
 }
 
-export interface Descriptions {
+export interface Described {
   /** Undefined until loaded, and for an editor's row that has none. */
-  of(festival: Festival): FestivalDescription | undefined;
+  description: FestivalDescription | undefined;
+  /** What sets this occurrence apart, such as one Ekadashi's story. */
+  ownMeaning: Bilingual | undefined;
   failed: boolean;
   retry(): void;
 }
 
 /** Loaded on demand, since Today needs only rules and names. */
-export function useDescriptions(): Descriptions {
+export function useDescription({ festival, occurrence }: Observance): Described {
+  const { festivals } = useFestivals();
   const { data, isError, refetch } = useQuery(DESCRIPTIONS, queryClient);
+  const describe = (row: Festival): FestivalDescription | undefined => row.description ?? data?.[row.id];
+  const namer = festivals.find(({ id }) => id === festival.ownNames) ?? festival;
   return {
-    of: (festival) => festival.description ?? data?.[festival.id],
+    description: describe(festival),
+    ownMeaning: describe(namer)?.ownMeanings?.[ownKey(occurrence.basis)],
     failed: isError,
     retry: () => void refetch(),
   };

@@ -1,0 +1,46 @@
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { openApp } from '@/components/testing/open-app';
+import { KIRUNA, NEW_YORK } from '@/lib/state/testing/stored-settings';
+
+const part = async (testID: string) => within(await screen.findByTestId(testID));
+
+test("explains Karva Chauth in New York, with India's date", async () => {
+  await openApp('/festival/karva-chauth', { now: '2023-10-20T09:00:00-04:00', city: NEW_YORK });
+  expect(await screen.findByText('Tuesday, 31 October 2023')).toBeTruthy();
+  const fastBreak = await part('fast-break');
+  expect(fastBreak.getByText(/^7:4[345]\sPM$/)).toBeTruthy();
+  expect(fastBreak.getByText('at moonrise')).toBeTruthy();
+  const why = await part('why-this-date');
+  expect(why.getByText(/when Chaturthi coincides with moonrise/)).toBeTruthy();
+  expect(why.getByText(/In India \(New Delhi\) it is on Wednesday, 1 November 2023/)).toBeTruthy();
+});
+
+test('gives an Ekadashi its parana window, its own story and its aarti', async () => {
+  const app = await openApp('/festival/ekadashi?date=2024-03-20');
+  expect((await part('parana')).getByText('1:41 PM to 4:07 PM')).toBeTruthy();
+  expect(await screen.findByText(/worshipped in the amla tree/)).toBeTruthy();
+  expect(screen.queryByText(/In India/)).toBeNull();
+  fireEvent.press(screen.getByTestId('related-text'));
+  expect(app.getPathname()).toBe('/reader/om-jai-jagdish-hare');
+});
+
+test('labels the stand-in sunrise of a polar night', async () => {
+  await openApp('/festival/gita-jayanti?date=2018-12-18', { city: KIRUNA });
+  expect((await part('fast-start')).getByText('6:00 AM')).toBeTruthy();
+  expect(screen.getByText(/6:00 AM and 6:00 PM stand in/)).toBeTruthy();
+});
+
+test('sends a guest who wants a reminder to sign in', async () => {
+  const app = await openApp('/festival/diwali');
+  fireEvent.press(await screen.findByRole('switch', { name: 'Remind me' }));
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+test.each(['/festival/diwali?date=2025-02-31', '/eclipse/solar-1066-01-01'])(
+  '%s is not found',
+  async (path) => {
+    await openApp(path);
+    expect(await screen.findByText('Page not found')).toBeTruthy();
+  },
+);
