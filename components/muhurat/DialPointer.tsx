@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { stage } from '@/assets/palette';
 import { angleOf, pointAt } from '@/components/stage/geometry';
+import { Icon } from '@/components/ui/Icon';
 import { TOUCH_TARGET } from '@/components/ui/layout';
 import { RADIANS_PER_DEGREE, turnedNear } from '@/lib/sky';
 
@@ -60,11 +61,11 @@ export function DialPointer({ angle, radius, onDrag }: DialPointerProps): ReactE
           position,
         ]}
       >
-        <View className="h-11 w-11 rounded-full border-2" style={{ borderColor: stage.bottom }}>
-          <View
-            className="flex-1 rounded-full"
-            style={{ borderColor: stage.pointer, borderWidth: held ? 10 : 7 }}
-          />
+        <View
+          className="h-11 w-11 items-center justify-center rounded-full border-[3px]"
+          style={{ backgroundColor: stage.pointer, borderColor: held ? stage.text : stage.bottom }}
+        >
+          <Icon name="move" color={stage.bottom} />
         </View>
       </Animated.View>
     </GestureDetector>

@@ -5,23 +5,24 @@ import { stage } from '@/assets/palette';
 import { QUALITY_ICONS } from '@/components/panchang/QualityPill';
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextProps } from '@/components/ui/Text';
-import type { Muhurat } from '@/lib/panchang';
+import type { Muhurat, PanchangDay } from '@/lib/panchang';
 import { useNames } from '@/lib/state/names';
 import { useDates } from '@/lib/state/wording';
-import type { CivilDate } from '@/lib/time';
+import { windowOver } from './dial-face';
 
 interface DialReadingProps {
   segment: Muhurat;
-  date: CivilDate;
+  day: PanchangDay;
   /** Set when it must fit inside a small ring. */
   compact: boolean;
 }
 
 /** The name, quality, start and end of the segment under the pointer. */
-export function DialReading({ segment, date, compact }: DialReadingProps): ReactElement {
+export function DialReading({ segment, day, compact }: DialReadingProps): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const dates = useDates();
+  const avoided = windowOver(segment, day);
   const color = stage[segment.quality];
   const line: TextProps = { selectable: false, className: 'shrink text-center' };
   return (
@@ -36,11 +37,11 @@ export function DialReading({ segment, date, compact }: DialReadingProps): React
         </Text>
       </View>
       <Text {...line} variant={compact ? 'caption' : 'secondary'} color={stage.text}>
-        {dates.range(segment, date)}
+        {dates.range(segment, day.date)}
       </Text>
-      {segment.clear === null && (
+      {avoided && (
         <Text {...line} variant="caption" color={stage.avoid}>
-          {t('muhurat.during', { name: names.muhurat('rahuKaal') })}
+          {t('muhurat.during', { name: names.muhurat(avoided.name) })}
         </Text>
       )}
     </View>

@@ -27,7 +27,7 @@ export function DialStage({ dial, selected }: { dial: Dial; selected: Muhurat })
   const { inner, middle } = dialRadii(size);
   const room = size / layout.textScale;
   const readingInside = room >= SMALLEST_DIAL_WITH_READING;
-  const reading = <DialReading segment={selected} date={face.day.date} compact={room < ROOMY_DIAL} />;
+  const reading = <DialReading segment={selected} day={face.day} compact={room < ROOMY_DIAL} />;
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -49,7 +49,7 @@ export function DialStage({ dial, selected }: { dial: Dial; selected: Muhurat })
             style={{ width: size, height: size }}
           >
             <DialRing face={face} size={size} selected={selected} />
-            {readingInside && <View style={{ width: 2 * inner - 40 }}>{reading}</View>}
+            {readingInside && <View style={{ width: 2 * inner - 32 }}>{reading}</View>}
             <DialPointer
               angle={face.angleAt(dial.pointedAt)}
               radius={middle}

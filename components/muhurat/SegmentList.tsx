@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Muhurat } from '@/lib/panchang';
 import { useNames } from '@/lib/state/names';
 import { useDates } from '@/lib/state/wording';
+import { windowOver } from './dial-face';
 import type { Dial } from './use-dial';
 
 function SegmentRow({ dial, segment }: { dial: Dial; segment: Muhurat }): ReactElement {
@@ -19,10 +20,7 @@ function SegmentRow({ dial, segment }: { dial: Dial; segment: Muhurat }): ReactE
   const dates = useDates();
   const { day, segments } = dial.face;
   const selected = segment === dial.selected;
-  // Rahu Kaal, Yamaganda and Gulika are eighths of the daylight too, so each matches a choghadiya exactly.
-  const avoided = day.muhurats.find(
-    ({ kind, start, end }) => kind === 'window' && start === segment.start && end === segment.end,
-  );
+  const avoided = windowOver(segment, day);
   return (
     <Touchable
       role="radio"
@@ -37,7 +35,7 @@ function SegmentRow({ dial, segment }: { dial: Dial; segment: Muhurat }): ReactE
         <Text variant="heading" className="max-w-full">
           {names.muhurat(segment.name)}
         </Text>
-        <View>{segment === dial.running && <Pill tone="accent" label={t('common.now')} />}</View>
+        <View>{segment === dial.running && <Pill label={t('common.now')} />}</View>
         <View className="ml-auto">
           <QualityPill quality={segment.quality} />
         </View>

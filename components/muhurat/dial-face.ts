@@ -1,10 +1,10 @@
-import { type Muhurat, type PanchangDay } from '@/lib/panchang';
+import type { Muhurat, PanchangDay } from '@/lib/panchang';
 import { modulo } from '@/lib/sky';
 import { addDays, instantAt, isWithin } from '@/lib/time';
 
 const NOON_MINUTES = 12 * 60;
 /** Room outside the ring for the hour labels. */
-const LABEL_MARGIN = 30;
+const LABEL_MARGIN = 33;
 
 /**
  * One turn is one day, sunrise to sunrise, with the clock's noon at the top. That is a minute or so off
@@ -32,6 +32,13 @@ export function dialRadii(size: number): DialRadii {
   const outer = size / 2 - LABEL_MARGIN;
   const inner = outer - size * 0.1;
   return { inner, middle: (inner + outer) / 2, outer };
+}
+
+/** Rahu Kaal, Yamaganda and Gulika are eighths of the daylight too, so each matches one choghadiya exactly. */
+export function windowOver(segment: Muhurat, day: PanchangDay): Muhurat | undefined {
+  return day.muhurats.find(
+    ({ kind, start, end }) => kind === 'window' && start === segment.start && end === segment.end,
+  );
 }
 
 export function dialFace(day: PanchangDay, tz: string): DialFace {

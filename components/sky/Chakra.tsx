@@ -10,7 +10,7 @@ import { chakraAngle, chakraRadii, grahaMarks } from './chakra-layout';
 import { GrahaBadge } from './GrahaBadge';
 
 const HUB_RADIUS = 6;
-const LARGE_CHAKRA = 340;
+const LARGE_CHAKRA = 400;
 
 export function Chakra({ positions, size }: { positions: GrahaPosition[]; size: number }): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function Chakra({ positions, size }: { positions: GrahaPosition[]; size: 
       </Svg>
       {RASHIS.map((rashi, index) => (
         <Pinned key={rashi} at={pointAt(chakraAngle((index + 0.5) * RASHI_DEGREES), (rim + outer) / 2)}>
-          <DrawnLabel scale={size >= LARGE_CHAKRA ? 1.1 : 1}>{t(`sky.rashis.${rashi}`)}</DrawnLabel>
+          <DrawnLabel scale={size >= LARGE_CHAKRA ? 1.2 : 1}>{t(`sky.rashis.${rashi}`)}</DrawnLabel>
         </Pinned>
       ))}
       {marks.map(({ position, centre }) => (

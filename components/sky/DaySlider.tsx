@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { TOUCH_TARGET } from '@/components/ui/layout';
+import { TOUCH_TARGET, useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/Theme';
 import { useToday } from '@/lib/state/clock';
@@ -25,6 +25,7 @@ interface DaySliderProps {
 
 export function DaySlider({ offset, at, onChange }: DaySliderProps): ReactElement {
   const { t } = useTranslation();
+  const { cramped } = useLayout();
   const colors = useColors();
   const dates = useDates();
   const today = useToday();
@@ -36,8 +37,8 @@ export function DaySlider({ offset, at, onChange }: DaySliderProps): ReactElemen
 
   return (
     <Card flush>
-      <View className="flex-row items-center gap-2 px-4 pt-3">
-        <View testID="sky-moment" className="flex-1">
+      <View className={cramped ? 'gap-2 px-4 pt-3' : 'flex-row items-center gap-2 px-4 pt-3'}>
+        <View testID="sky-moment" className={cramped ? undefined : 'flex-1'}>
           <Text variant="heading">{t('sky.moment', { date: dates.medium(date), time: dates.time(at) })}</Text>
           <Text variant="secondary" tone="quiet">
             {t('sky.relativeIn', { relative, city })}

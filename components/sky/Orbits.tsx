@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { stage } from '@/assets/palette';
-import { DrawnLabel, Pinned } from '@/components/stage/Pinned';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { heliocentricLongitude, PLANETS } from '@/lib/sky';
-import { dragged, globeBox, labelBoxes, placeGlobe, type Viewpoint } from './orbit-layout';
+import { dragged, globeBox, placeGlobe, type Viewpoint } from './orbit-layout';
 import { OrbitCanvas } from './OrbitCanvas';
+import { PlanetNames } from './PlanetNames';
 
 export { canDraw } from './OrbitCanvas';
 
 const FIRST_VIEWPOINT: Viewpoint = { turn: 0, lean: 0.55 };
 /** A press of a turn button does what a drag of this many pixels would. */
 const BUTTON_DRAG = 40;
-/** A generous width for one character of a name, since text cannot be measured before it is placed. */
-const CHARACTER_WIDTH = 7;
 
 export interface OrbitsProps {
   at: number;
@@ -39,15 +37,7 @@ export function Orbits({ at, width, height }: OrbitsProps): ReactElement {
     [at],
   );
 
-  const pixelsPerUnit = Math.min(width, height - 40) / 200;
-  const names = PLANETS.map((planet) => t(`sky.planets.${planet}`));
-  const boxes = globes.map((globe) => globeBox(globe, viewpoint, pixelsPerUnit));
-  const labels = labelBoxes(
-    boxes.slice(1),
-    names.map((name) => name.length * CHARACTER_WIDTH + 8),
-    boxes,
-    width,
-  );
+  const pixelsPerUnit = Math.min(width, height) / 200;
 
   const drag = (x: number, y: number): void => setViewpoint((before) => dragged(before, { x, y }));
   const pan = Gesture.Pan()
@@ -74,13 +64,11 @@ export function Orbits({ at, width, height }: OrbitsProps): ReactElement {
           style={{ width, height }}
         >
           <OrbitCanvas {...{ globes, viewpoint, width, height, pixelsPerUnit, visible }} />
-          {labels.map((label, index) => (
-            <Pinned key={PLANETS[index]} at={label}>
-              <DrawnLabel scale={1.18} style={{ textShadowColor: stage.bottom, textShadowRadius: 3 }}>
-                {names[index]}
-              </DrawnLabel>
-            </Pinned>
-          ))}
+          <PlanetNames
+            boxes={globes.map((globe) => globeBox(globe, viewpoint, pixelsPerUnit))}
+            width={width}
+            height={height}
+          />
         </View>
       </GestureDetector>
       <View className="flex-row items-center self-stretch px-1">

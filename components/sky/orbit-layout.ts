@@ -9,14 +9,14 @@ export type Globe = Planet | 'sun';
  */
 export const GLOBES: Record<Globe, { orbit: number; radius: number }> = {
   sun: { orbit: 0, radius: 12.5 },
-  mercury: { orbit: 19, radius: 4 },
-  venus: { orbit: 29, radius: 6 },
-  earth: { orbit: 40, radius: 7 },
-  mars: { orbit: 50, radius: 5.5 },
-  jupiter: { orbit: 62, radius: 10.5 },
-  saturn: { orbit: 74, radius: 8.5 },
+  mercury: { orbit: 19, radius: 4.5 },
+  venus: { orbit: 29, radius: 6.5 },
+  earth: { orbit: 41, radius: 7.5 },
+  mars: { orbit: 51, radius: 6 },
+  jupiter: { orbit: 63, radius: 11.5 },
+  saturn: { orbit: 74, radius: 9 },
   uranus: { orbit: 83, radius: 7 },
-  neptune: { orbit: 92, radius: 7 },
+  neptune: { orbit: 91, radius: 7 },
 };
 
 /** In radians: the turn about the Sun, then the lean away from a view straight down on the orbits. */
@@ -69,23 +69,29 @@ export function globeBox(
   };
 }
 
-/** Puts each name beside its globe, on the side where it covers least, and inside the drawing's width. */
+/** Puts each name beside its globe, on the side where it covers least, and inside the drawing. */
 export function labelBoxes(
   globes: readonly Box[],
   widths: readonly number[],
   obstacles: readonly Box[],
-  drawingWidth: number,
+  drawing: { width: number; height: number },
 ): Box[] {
   const labels: Box[] = [];
   globes.forEach((globe, index) => {
     const width = widths[index] ?? 0;
-    const reach = (drawingWidth - width) / 2 - 2;
+    const within = (value: number, room: number): number => Math.min(Math.max(value, -room / 2), room / 2);
     const choices = LABEL_GAPS.flatMap((gap) =>
       LABEL_DIRECTIONS.map((direction) => {
         const way = pointAt(direction, 1);
         const x = globe.x + way.x * ((globe.width + width) / 2 + gap);
         const y = globe.y + way.y * ((globe.height + LABEL_HEIGHT) / 2 + gap);
-        return { gap, x: Math.min(Math.max(x, -reach), reach), y, width, height: LABEL_HEIGHT };
+        return {
+          gap,
+          x: within(x, drawing.width - width),
+          y: within(y, drawing.height - LABEL_HEIGHT),
+          width,
+          height: LABEL_HEIGHT,
+        };
       }),
     );
     const covered = (boxes: readonly Box[], choice: Box): number =>
@@ -98,4 +104,13 @@ export function labelBoxes(
     );
   });
   return labels;
+}
+
+/** The line from a globe's edge to its name's edge, or null where the two touch. */
+export function leader(globe: Box, label: Box): [Point, Point] | null {
+  const [x, y] = [label.x - globe.x, label.y - globe.y];
+  const leaves = globe.width / 2 / Math.hypot(x, y);
+  const arrives = 1 - Math.min(label.width / 2 / Math.abs(x), (label.height / 2 - 3) / Math.abs(y));
+  const along = (share: number): Point => ({ x: globe.x + x * share, y: globe.y + y * share });
+  return leaves < arrives ? [along(leaves), along(arrives)] : null;
 }

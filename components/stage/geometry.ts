@@ -36,8 +36,8 @@ export function sectorPath(from: number, to: number, inner: number, outer: numbe
 }
 
 /** An SVG view box with the origin in the middle. */
-export function centredViewBox(size: number): string {
-  return `${-size / 2} ${-size / 2} ${size} ${size}`;
+export function centredViewBox(width: number, height = width): string {
+  return `${-width / 2} ${-height / 2} ${width} ${height}`;
 }
 
 export function overlapArea(a: Box, b: Box): number {
