@@ -5,6 +5,7 @@ import { MonthGrid } from '@/components/date-city/MonthGrid';
 import { EclipseBanner } from '@/components/festivals/EclipseBanner';
 import { FestivalPill } from '@/components/festivals/FestivalPill';
 import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
+import { TodaySankalps } from '@/components/sadhana/TodaySankalps';
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
@@ -33,6 +34,7 @@ export function TodayScreen(): ReactElement {
       <BeforeSunrise day={day} />
       <LimbTiles day={day} />
       <RiseAndSet day={day} body="moon" />
+      <TodaySankalps />
     </>
   );
   const planning = (

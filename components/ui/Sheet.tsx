@@ -1,16 +1,16 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scrim } from '@/assets/palette';
 import { IconButton } from './IconButton';
 import { useLayout } from './layout';
+import { useGlide } from './motion';
 import { Text } from './Text';
 import { Theme, useScheme } from './Theme';
 
 const OPENING_MS = 280;
-const CLOSING_MS = 220;
+export const CLOSING_MS = 220;
 
 interface SheetProps {
   open: boolean;
@@ -40,14 +40,13 @@ function SheetModal({ open, onClose, title, footer, tall, children }: SheetProps
   const { tablet, height } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const scheme = useScheme();
-  const shown = useSharedValue(0);
-  useEffect(
-    () => shown.set(withTiming(open ? 1 : 0, { duration: open ? OPENING_MS : CLOSING_MS })),
-    [open, shown],
-  );
-  const travel = tablet ? 24 : height;
-  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.get()) * travel }] }));
+  const shown = useGlide(open ? 1 : 0, open ? OPENING_MS : CLOSING_MS);
+  const fade = { opacity: shown };
+  const slide = {
+    transform: [
+      { translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [tablet ? 24 : height, 0] }) },
+    ],
+  };
 
   return (
     <Modal

@@ -1,0 +1,1 @@
+export { SadhanaScreen as default } from '@/components/sadhana/SadhanaScreen';

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountRing } from '@/components/sankalp/CountRing';
+import { StreakLine } from '@/components/sankalp/StreakLine';
+import { classNames } from '@/components/ui/class-names';
+import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/layout';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import type { Cadence, Progress } from '@/lib/sankalp';
+import { useLongestStreak } from '@/lib/state/longest-streak';
+
+const RING_SIZE = 72;
+
+/** A column's ring, count and longest running streak, over its active sankalps. */
+export function CadenceHead({ cadence, sankalps }: { cadence: Cadence; sankalps: Progress[] }): ReactElement {
+  const { t } = useTranslation();
+  const { cramped, tablet } = useLayout();
+  const active = sankalps.filter(({ sankalp }) => sankalp.status === 'active');
+  const streak = useLongestStreak(active);
+  const goal = active.reduce((total, progress) => total + progress.goal, 0);
+  // One sankalp's extra counts do not fill another's goal.
+  const count = active.reduce((total, progress) => total + Math.round(progress.fraction * progress.goal), 0);
+  const beside = cramped || tablet;
+  return (
+    <View className={classNames('items-center', beside ? 'flex-row gap-3 p-3' : 'gap-1.5 px-1 py-3')}>
+      {goal > 0 ? (
+        <CountRing count={count} goal={goal} fraction={count / goal} size={RING_SIZE} />
+      ) : (
+        <ProgressRing share={0} size={RING_SIZE}>
+          <Icon name="flower-outline" size={24} tone="quiet" />
+        </ProgressRing>
+      )}
+      <View className={beside ? 'flex-1' : 'max-w-full items-center'}>
+        <Text variant="heading">{t(`sankalp.cadence.${cadence}`)}</Text>
+        <StreakLine streak={streak} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInScreen } from '@/components/account/SignInScreen';
+import { EMPTY_DRAFT } from '@/lib/sankalp';
+import { useAccount } from '@/lib/state/account';
+import { useLocalizer } from '@/lib/state/wording';
+import { SankalpForm } from './SankalpForm';
+import { useText } from './use-text';
+
+/** Sign-in stands in for the form until there is an account, so the chosen text is still there afterwards. */
+export function NewSankalpScreen({ textId }: { textId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { status } = useAccount();
+  const { own } = useLocalizer();
+  const text = useText(textId);
+  return status === 'guest' ? (
+    <SignInScreen
+      standIn={{ title: t('sankalp.new'), reason: t('sankalp.signInFirst'), offersSignUp: true }}
+    />
+  ) : (
+    <SankalpForm initial={text ? { ...EMPTY_DRAFT, textId: text.id, name: own(text.title) } : EMPTY_DRAFT} />
+  );
+}

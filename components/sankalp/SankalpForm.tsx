@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
+import { ProblemNotice } from '@/components/account/ProblemNotice';
+import { useAction } from '@/components/account/use-action';
+import { ReminderNotice } from '@/components/sadhana/ReminderNotice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { usePageStyle } from '@/components/ui/Page';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import { goalOf, slotsOf, type Sankalp, type SankalpDraft } from '@/lib/sankalp';
+import { saveSankalp } from '@/lib/state/sankalp-edits';
+import { DeleteSankalp } from './DeleteSankalp';
+import { LeaveGuard } from './LeaveGuard';
+import { ScheduleFields } from './ScheduleFields';
+import { SessionFields } from './SessionFields';
+import { SubjectFields } from './SubjectFields';
+import { useDraft } from './use-draft';
+
+interface SankalpFormProps {
+  initial: SankalpDraft;
+  /** Absent for a new one. */
+  existing?: Sankalp;
+}
+
+export function SankalpForm({ initial, existing }: SankalpFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { edited, errors, setErrors, ...form } = useDraft(initial);
+  const { draft } = form;
+  const action = useAction();
+  const page = useRef<ScrollView>(null);
+  const pageStyle = usePageStyle({ reading: true });
+  // Once saved it stays busy: a tap while the screen slides away would make a second sankalp.
+  const [saved, setSaved] = useState(false);
+  const busy = action.busy || saved;
+  const slots = slotsOf(draft);
+
+  useEffect(() => {
+    if (!saved) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/sadhana');
+  }, [saved]);
+
+  const save = (): unknown =>
+    action.run(async () => {
+      Keyboard.dismiss();
+      const outcome = await saveSankalp(draft, existing?.id);
+      const refused = 'errors' in outcome ? outcome.errors : {};
+      setSaved(outcome.ok);
+      setErrors(refused);
+      if (refused.name || refused.textId) page.current?.scrollTo({ y: 0 });
+      else if (refused.eveningCount || refused.eveningTime || refused.goal) page.current?.scrollToEnd();
+      return outcome;
+    });
+
+  return (
+    <StackScreen
+      title={existing ? t('sankalp.edit') : t('sankalp.new')}
+      footer={
+        <>
+          <ProblemNotice problem={action.problem ?? errors.form} />
+          {!errors.form && Object.keys(errors).length > 0 && (
+            <Notice tone="avoid" message={t('sankalp.form.check')} />
+          )}
+          <Button testID="save" kind="action" label={t('sankalp.form.save')} busy={busy} onPress={save} />
+        </>
+      }
+    >
+      <ScrollView
+        ref={page}
+        className="flex-1"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyle, { gap: 16 }]}
+      >
+        <SubjectFields {...form} />
+        <ScheduleFields {...form} />
+        {existing && restartsStreak(existing, draft) && <Notice message={t('sankalp.form.newStreak')} />}
+        {slots.map((slot) => (
+          <SessionFields key={slot} slot={slot} {...form} />
+        ))}
+        {slots.length > 1 && (
+          <Text testID="goal-sum" variant="heading" tone={errors.goal ? 'avoid' : 'body'} aria-live="polite">
+            {form.errorOf('goal') ?? t('sankalp.form.sum', { goal: goalOf(draft) })}
+          </Text>
+        )}
+        {slots.some((slot) => draft[slot].remind) && <ReminderNotice />}
+        {existing && <DeleteSankalp sankalp={existing} />}
+      </ScrollView>
+      <LeaveGuard unsaved={edited && !busy} />
+    </StackScreen>
+  );
+}
+
+function restartsStreak(before: Sankalp, { cadence, tithi, paksha }: SankalpDraft): boolean {
+  return (
+    cadence !== before.cadence ||
+    (cadence === 'monthly' && (tithi !== before.tithi || paksha !== before.paksha))
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLayout } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import type { Progress } from '@/lib/sankalp';
+import { useLocalizer } from '@/lib/state/wording';
+import { CountRing } from './CountRing';
+import { useText } from './use-text';
+import { useSankalpWording } from './wording';
+
+export function SankalpSummary({ progress }: { progress: Progress }): ReactElement {
+  const { t } = useTranslation();
+  const { cramped, narrow } = useLayout();
+  const { own } = useLocalizer();
+  const words = useSankalpWording();
+  const { sankalp, met } = progress;
+  const text = useText(sankalp.textId);
+  const title = text && own(text.title);
+  const lines = [
+    title !== sankalp.name && title,
+    words.schedule(sankalp),
+    sankalp.unit === 'chapter' && t('sankalp.countsChapters'),
+  ];
+  return (
+    <View testID="summary" className={cramped ? 'items-start gap-2' : 'flex-row items-center gap-4'}>
+      <CountRing {...progress} size={narrow && !cramped ? 88 : 104} />
+      <View className={cramped ? 'w-full' : 'flex-1'}>
+        <Text variant="title" role="heading">
+          {sankalp.name}
+        </Text>
+        {lines.map(
+          (line) =>
+            line && (
+              <Text key={line} variant="secondary" tone="quiet">
+                {line}
+              </Text>
+            ),
+        )}
+        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+          {met && <Pill tone="good" icon="checkmark-circle" label={t('sankalp.history.outcome.met')} />}
+          <Pill tone={sankalp.status === 'active' ? 'emphasis' : 'quiet'} label={words.due(progress)} />
+        </View>
+      </View>
+    </View>
+  );
+}

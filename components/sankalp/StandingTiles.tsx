@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Columns } from '@/components/ui/Columns';
+import { Tile } from '@/components/ui/Tile';
+import { dateAt } from '@/lib/time';
+import type { Progress } from '@/lib/sankalp';
+import { useStanding } from '@/lib/state/sankalps';
+import { useCity } from '@/lib/state/settings';
+import { useDates } from '@/lib/state/wording';
+
+export function StandingTiles({ progress }: { progress: Progress }): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { tz } = useCity();
+  const { current, best, total } = useStanding(progress);
+  const { cadence, createdAt } = progress.sankalp;
+  const periods = (count: number): string => t(`sankalp.periods.${cadence}`, { count });
+  return (
+    <Columns>
+      <Tile testID="current-streak" caption={t('sankalp.currentStreak')} value={periods(current)} />
+      <Tile testID="best-streak" caption={t('sankalp.bestStreak')} value={periods(best)} />
+      <Tile testID="total" caption={t('sankalp.total')} value={String(total)} />
+      <Tile caption={t('sankalp.began')} value={dates.medium(dateAt(Date.parse(createdAt), tz))} />
+    </Columns>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Rows } from '@/components/ui/Rows';
+import { SearchField } from '@/components/ui/SearchField';
+import { SecondScript } from '@/components/ui/SecondScript';
+import { Sheet } from '@/components/ui/Sheet';
+import { searchTexts, type CatalogueEntry } from '@/lib/library';
+import { useCatalogue } from '@/lib/state/library';
+import { useLocalizer } from '@/lib/state/wording';
+import { SheetField } from './SheetField';
+
+interface Choice {
+  value: CatalogueEntry | null;
+  onChange: (text: CatalogueEntry) => void;
+}
+
+function TextSearch({ value, onChange }: Choice): ReactElement {
+  const { t } = useTranslation();
+  const { own, second } = useLocalizer();
+  const [typed, setTyped] = useState('');
+  const found = searchTexts(useCatalogue().entries, typed.trim());
+  return (
+    <>
+      <SearchField
+        label={t('library.search')}
+        placeholder={t('library.searchHint')}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {found.length === 0 && (
+        <EmptyState
+          icon="search-outline"
+          message={t('library.nothingFound')}
+          action={{ label: t('library.showAll'), onPress: () => setTyped('') }}
+        />
+      )}
+      <View className="-mx-4">
+        <Rows>
+          {found.map((text) => (
+            <LinkRow
+              key={text.id}
+              testID={`choose-${text.id}`}
+              title={own(text.title)}
+              accessory={text.id === value?.id && <Icon name="checkmark" />}
+              onPress={() => onChange(text)}
+            >
+              <SecondScript>{second(text.title)}</SecondScript>
+            </LinkRow>
+          ))}
+        </Rows>
+      </View>
+    </>
+  );
+}
+
+/** Chooses a text from the library. */
+export function TextField({ value, onChange, error }: Choice & { error?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { own } = useLocalizer();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <SheetField
+        testID="text-field"
+        label={t('sankalp.form.text')}
+        value={value ? own(value.title) : t('sankalp.form.chooseText')}
+        icon="search-outline"
+        error={error}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet tall open={open} onClose={() => setOpen(false)} title={t('sankalp.form.chooseText')}>
+        <TextSearch
+          value={value}
+          onChange={(text) => {
+            setOpen(false);
+            onChange(text);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { minutesOfTime, type Progress, type Schedule } from '@/lib/sankalp';
+import { useToday } from '@/lib/state/clock';
+import { useNames } from '@/lib/state/names';
+import { useDates } from '@/lib/state/wording';
+import { formatMinutes } from '@/lib/time';
+
+const TITHIS_IN_PAKSHA = 15;
+
+/** A stored "18:30" as "6:30 PM", which no line break divides. */
+export const clockOf = (time: string): string => formatMinutes(minutesOfTime(time)).replace(' ', '\u00a0');
+
+export interface SankalpWording {
+  /** "Ekadashi", for a tithi's place in its fortnight. */
+  tithi(place: number, paksha: Schedule['paksha']): string;
+  /** "Every day", "Every week, on Tuesday" */
+  schedule(schedule: Schedule): string;
+  /** "Due today", "Next due Tue, 18 Mar", "Paused" */
+  due(progress: Progress): string;
+}
+
+export function useSankalpWording(): SankalpWording {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const names = useNames();
+  const today = useToday();
+  const tithi: SankalpWording['tithi'] = (place, paksha) =>
+    names.tithi(paksha === 'krishna' ? place + TITHIS_IN_PAKSHA : place);
+  return {
+    tithi,
+    schedule: ({ cadence, weekday, tithi: place, paksha }) =>
+      t(`sankalp.schedule.${cadence}`, {
+        weekday: weekday !== null && dates.weekdays[weekday],
+        paksha: paksha && names.paksha(paksha),
+        tithi: place && tithi(place, paksha),
+      }),
+    due({ sankalp: { status }, nextDue }) {
+      if (status !== 'active') return t(`sankalp.status.${status}`);
+      return !nextDue || nextDue === today
+        ? t('sankalp.dueToday')
+        : t('sankalp.nextDue', { date: dates.short(nextDue) });
+    },
+  };
+}
