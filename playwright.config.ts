@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/browser';
 
+// The workers run the stand-in backend, whose JSON imports Playwright's own loader cannot read.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --import tsx`;
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,

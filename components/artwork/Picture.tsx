@@ -28,6 +28,9 @@ export function Picture({ id, size, url, urlLabel }: PictureProps): ReactElement
       <Image
         testID="picture"
         source={remote ? { uri: remote } : BUNDLED[known]?.[size]}
+        // The small copy is the one that a browser always has offline.
+        placeholder={size === 'detail' && !remote ? BUNDLED[known]?.card : undefined}
+        placeholderContentFit="contain"
         alt={label}
         accessibilityLabel={label}
         contentFit="contain"

@@ -1,13 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hero } from '@/assets/palette';
 import { Picture } from '@/components/artwork/Picture';
 import { HeroBackdrop } from '@/components/ui/Backdrops';
 import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/components/ui/layout';
+import { useGlide } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import { Theme } from '@/components/ui/Theme';
 import type { Blessing } from '@/lib/state/recitations';
@@ -30,12 +30,11 @@ export function BlessingOverlay({
   const { t } = useTranslation();
   const { height } = useLayout();
   const insets = useSafeAreaInsets();
-  const shown = useSharedValue(0);
-  useEffect(() => shown.set(withTiming(1, { duration: APPEARING_MS })), [shown]);
-  const appear = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ scale: 0.94 + 0.06 * shown.get() }],
-  }));
+  const shown = useGlide(1, APPEARING_MS);
+  const appear = {
+    opacity: shown,
+    transform: [{ scale: shown.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] }) }],
+  };
 
   return (
     <Modal

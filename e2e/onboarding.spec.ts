@@ -1,0 +1,54 @@
+import { FRIDAY } from './support/app';
+import { expect, test } from './support/test';
+
+async function reachCityStep(page) {
+  await page.clock.install({ time: new Date(FRIDAY) });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+test('acceptance 10: with location denied the city picker appears, and the panchang loads once one is picked', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await reachCityStep(page);
+  await page.getByRole('button', { name: 'Use my location' }).click();
+
+  await expect(page.getByText('Your location is not available')).toBeVisible();
+  await page.getByRole('searchbox').fill(' new DELHI');
+  await page.getByTestId('city-row').filter({ hasText: 'New Delhi' }).first().click();
+  await expect(page.getByTestId('sunrise')).toContainText('6:32 AM');
+});
+
+test('a location request that is never answered gives way to the picker', async ({ page }) => {
+  await page.addInitScript('navigator.geolocation.getCurrentPosition = () => {}');
+  await reachCityStep(page);
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.clock.fastForward(11_000);
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('a position is matched to a city, whose clock the user confirms', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 40.5187, longitude: -74.4121 });
+  await reachCityStep(page);
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByTestId('city-row')).toContainText(/Edison.*New Jersey/);
+  await expect(page.getByText(/The time there is 11:3\d PM/)).toBeVisible();
+  await page.getByRole('button', { name: 'Yes, this is my city' }).click();
+  await expect(page.getByTestId('hero')).toContainText('Thursday, 13 March 2025');
+});
+
+test.describe('on a Hindi device', () => {
+  test.use({ locale: 'hi-IN' });
+
+  test('Hindi is suggested, and a link still arrives where it led', async ({ page }) => {
+    await page.goto('/reader/hanuman-chalisa');
+    await page.getByRole('button', { name: 'आगे बढ़ें' }).click();
+    await page.getByRole('button', { name: 'शहर चुनें' }).click();
+    await page.getByRole('searchbox').fill('banaras');
+    await page.getByTestId('city-row').filter({ hasText: 'वाराणसी' }).first().click();
+    await expect(page.getByRole('heading', { name: 'हनुमान चालीसा' })).toBeVisible();
+  });
+});

@@ -1,0 +1,102 @@
+import { openApp } from './support/app';
+import { currentLine, expectLine, forward } from './support/reader';
+import { expect, test } from './support/test';
+
+const CHALISA = '/reader/hanuman-chalisa';
+
+test('acceptance 5: the switch changes script, and a tap shows a line’s meaning', async ({ page }) => {
+  await openApp(page, CHALISA);
+  const line = page.getByTestId('line-3');
+  await expect(line).toContainText('जय हनुमान ज्ञान गुन सागर');
+  await page.getByTestId('script-switch').click();
+  await expect(line).toContainText('Jai Hanuman gyan gun sagar');
+  await expect(line).not.toContainText('हनुमान');
+
+  await line.click();
+  await expect(line.getByTestId('meaning')).toContainText(/ocean.*सागर/);
+  await expectLine(page, 1);
+});
+
+test('script, size and place are remembered, and the text can be started afresh', async ({ page }) => {
+  await openApp(page, CHALISA);
+  await forward(page, 9);
+  await page.getByTestId('script-switch').click();
+  await page.getByRole('button', { name: 'Text size' }).click();
+  await page.getByRole('button', { name: 'Larger text' }).click();
+  const size = await currentLine(page)
+    .getByTestId('translit')
+    .evaluate((verse) => verse.style.fontSize);
+  expect(parseFloat(size)).toBeGreaterThan(18);
+
+  await page.goto('/library');
+  await expect(page.getByTestId('resume')).toContainText('Verse 10 of 43');
+  await page.getByTestId('resume').click();
+  await expectLine(page, 10);
+  await expect(currentLine(page).getByTestId('translit')).toHaveCSS('font-size', size);
+  await page.getByRole('button', { name: 'Start from the first verse' }).click();
+  await expectLine(page, 1);
+});
+
+test('the keyboard steps once for each press, and the current line rests in the upper third', async ({
+  page,
+}) => {
+  await openApp(page, CHALISA);
+  await forward(page);
+  for (const key of ['Space', 'Space', 'ArrowRight', 'ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowLeft'])
+    await page.keyboard.press(key);
+  await expectLine(page, 7);
+  await expect(async () => {
+    const [list, line] = [
+      await page.getByTestId('verses').boundingBox(),
+      await currentLine(page).boundingBox(),
+    ];
+    expect(line.y).toBeGreaterThan(list.y);
+    expect(line.y + line.height / 2).toBeLessThan(list.y + list.height / 3);
+  }).toPass({ timeout: 10_000 });
+});
+
+test('acceptance 6: a paath left at chapter 3, line 20 reopens there after the app is closed', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, '/library');
+  await page.getByTestId('text-bhagavad-gita').click();
+  await page.getByTestId('chapter-3').click();
+  await forward(page, 19);
+  await expectLine(page, 20);
+  await page.close();
+
+  const reopened = await context.newPage();
+  await reopened.goto('/library');
+  await reopened.getByTestId('text-bhagavad-gita').click();
+  await expect(reopened.getByRole('heading', { name: /^3\. / })).toBeVisible();
+  await expectLine(reopened, 20);
+  await expect(currentLine(reopened)).toContainText('कर्मणैव हि संसिद्धिमास्थिता जनकादयः');
+  await reopened.getByTestId('line-43').waitFor({ state: 'attached' });
+  await expect(currentLine(reopened)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a paath keeps the verse that was scrolled to', async ({ page }) => {
+  await openApp(page, '/reader/bhagavad-gita');
+  await page.getByTestId('line-30').evaluate((line) => line.scrollIntoView());
+  await expectLine(page, 30);
+  await page.reload();
+  await expectLine(page, 30);
+});
+
+for (const [contentLanguage, columns, fallsBack] of [
+  ['en', 2, false],
+  ['hi', 1, false],
+  ['ta', 2, true],
+]) {
+  test(`a paath in ${contentLanguage} shows ${columns} column(s) of meaning, ending with Hindi`, async ({
+    page,
+  }) => {
+    await openApp(page, '/reader/bhagavad-gita', { contentLanguage });
+    const meanings = currentLine(page).getByTestId('meaning').locator('[dir]');
+    await expect(meanings).toHaveCount(columns);
+    await expect(meanings.last()).toContainText('धृतराष्ट्र');
+    expect((await meanings.first().boundingBox()).y).toBe((await meanings.last().boundingBox()).y);
+    await expect(page.getByText('so they are shown in English')).toHaveCount(fallsBack ? 1 : 0);
+  });
+}
