@@ -5,6 +5,7 @@ import { AppFrame } from '@/components/shell/AppFrame';
 import { AppStack } from '@/components/shell/AppStack';
 import { useStartUp } from '@/components/shell/use-start-up';
 import { devicePorts } from '@/lib/platform';
+import { GestureRoot } from '@/lib/platform/gesture-root';
 import { keepOfflineCopy } from '@/lib/platform/offline-copy';
 import { providePorts } from '@/lib/state/runtime';
 
@@ -17,8 +18,10 @@ void preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const ready = useStartUp();
   return ready ? (
-    <AppFrame>
-      <AppStack />
-    </AppFrame>
+    <GestureRoot>
+      <AppFrame>
+        <AppStack />
+      </AppFrame>
+    </GestureRoot>
   ) : null;
 }

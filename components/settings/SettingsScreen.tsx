@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountCard } from '@/components/account/AccountCard';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Page } from '@/components/ui/Page';
@@ -16,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <StackScreen title={t('settings.title')}>
       <Page reading>
+        <AccountCard />
         <LanguageCard />
         <PanchangCard />
         <DisplayCard />
@@ -29,6 +32,7 @@ export function SettingsScreen(): ReactElement {
             />
           </Rows>
         </Card>
+        <SignOutButton />
       </Page>
     </StackScreen>
   );

@@ -3,13 +3,12 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { themes } from '@/assets/palette';
 import { Theme } from '@/components/ui/Theme';
 import { useSettings } from '@/lib/state/settings';
 import { i18n } from '@/lib/wording/i18n';
 
-/** Gives everything inside it the language, the theme and gestures. */
+/** Gives everything inside it the language and the theme. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const appearance = useSettings((settings) => settings.appearance);
   const language = useSettings((settings) => settings.uiLanguage);
@@ -25,13 +24,11 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   }, [scheme, language]);
 
   return (
-    <GestureHandlerRootView>
-      <I18nextProvider i18n={i18n}>
-        <Theme scheme={scheme}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
-        </Theme>
-      </I18nextProvider>
-    </GestureHandlerRootView>
+    <I18nextProvider i18n={i18n}>
+      <Theme scheme={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </Theme>
+    </I18nextProvider>
   );
 }

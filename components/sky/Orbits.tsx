@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { stage } from '@/assets/palette';
+import { useDragging } from '@/components/stage/use-dragging';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -27,6 +27,7 @@ export interface OrbitsProps {
 /** This module brings in three.js, so it is only ever loaded by `import()`. */
 export function Orbits({ at, width, height }: OrbitsProps): ReactElement {
   const { t } = useTranslation();
+  const dragging = useDragging();
   const visible = useIsFocused();
   const [viewpoint, setViewpoint] = useState(FIRST_VIEWPOINT);
   const globes = useMemo(
@@ -40,11 +41,6 @@ export function Orbits({ at, width, height }: OrbitsProps): ReactElement {
   const pixelsPerUnit = Math.min(width, height) / 200;
 
   const drag = (x: number, y: number): void => setViewpoint((before) => dragged(before, { x, y }));
-  const pan = Gesture.Pan()
-    .withTestId('orbits-drag')
-    .runOnJS(true)
-    .minDistance(1)
-    .onChange(({ changeX, changeY }) => drag(changeX, changeY));
   const turnButton = (icon: IconName, label: string, pixels: number): ReactElement => (
     <Touchable aria-label={label} onPress={() => drag(pixels, 0)} className="items-center justify-center">
       <Icon name={icon} color={stage.text} />
@@ -53,24 +49,22 @@ export function Orbits({ at, width, height }: OrbitsProps): ReactElement {
 
   return (
     <>
-      <GestureDetector gesture={pan}>
-        <View
-          testID="orbits"
-          accessible
-          role="img"
-          aria-label={t('sky.orbitsPicture')}
-          collapsable={false}
-          className="items-center justify-center"
-          style={{ width, height }}
-        >
-          <OrbitCanvas {...{ globes, viewpoint, width, height, pixelsPerUnit, visible }} />
-          <PlanetNames
-            boxes={globes.map((globe) => globeBox(globe, viewpoint, pixelsPerUnit))}
-            width={width}
-            height={height}
-          />
-        </View>
-      </GestureDetector>
+      <View
+        testID="orbits"
+        accessible
+        role="img"
+        aria-label={t('sky.orbitsPicture')}
+        className="items-center justify-center"
+        style={{ width, height }}
+      >
+        <OrbitCanvas {...{ globes, viewpoint, width, height, pixelsPerUnit, visible }} />
+        <PlanetNames
+          boxes={globes.map((globe) => globeBox(globe, viewpoint, pixelsPerUnit))}
+          width={width}
+          height={height}
+        />
+        {dragging && <dragging.DragArea testID="orbits-drag" onDrag={drag} />}
+      </View>
       <View className="flex-row items-center self-stretch px-1">
         {turnButton('arrow-undo-outline', t('sky.turnLeft'), -BUTTON_DRAG)}
         <Text variant="caption" color={stage.quiet} className="flex-1 text-center">
