@@ -3,13 +3,12 @@ import { consort } from '../kit/deities/consort';
 import { hanumanHead, hanumanMane, tail } from '../kit/deities/hanuman';
 import { picture } from '../kit/draw/definitions';
 import { band } from '../kit/draw/goldwork';
-import { join, type Markup, times } from '../kit/draw/lists';
+import { join, type Markup } from '../kit/draw/lists';
 import { form } from '../kit/draw/marks';
-import { at, both } from '../kit/draw/placement';
+import { at } from '../kit/draw/placement';
 import { tube } from '../kit/draw/tubes';
 import { arm, type Arm } from '../kit/figure/arms';
 import { maleBody, sleeved } from '../kit/figure/bodies';
-import { fold } from '../kit/figure/cloth';
 import { crown, domedCrown, kirita, kundalas } from '../kit/figure/crowns';
 import { longGarland, sacredThread, standingDhoti, standingSari, waistcloth } from '../kit/figure/dress';
 import { face, type Features } from '../kit/figure/face';
@@ -17,7 +16,8 @@ import { grip, prayingArms } from '../kit/figure/grips';
 import { curls, hairline } from '../kit/figure/hair';
 import { openHand, pinchingHand, playingHand } from '../kit/figure/hands';
 import { belt, collar, FLOWER, necklace } from '../kit/figure/jewels';
-import { onNeck, standAt } from '../kit/figure/posture';
+import { kneelingLegs } from '../kit/figure/legs';
+import { kneelAt, onNeck, standAt } from '../kit/figure/posture';
 import { urdhvaPundra } from '../kit/figure/tilaks';
 import { CLOTH, EMERALD, GROUND, type Material, RUBY, SKIN } from '../kit/palette';
 import { dais } from '../kit/setting/seats';
@@ -177,15 +177,7 @@ function hanuman(): string {
   return join(
     tail('M-60,670 C-150,700 -260,700 -300,680 C-350,650 -310,610 -280,636'),
     onNeck(hanumanMane()),
-    both(
-      form([tube('M30,580 C50,610 66,636 74,662', [48, 52, 48, 38])], CLOTH.red, 16),
-      times(3, (i) =>
-        fold(
-          `M30,${630 + i * 18} C56,${640 + i * 20} 84,${624 + i * 22} ${94 + i * 6},${596 + i * 26}`,
-          CLOTH.red,
-        ),
-      ),
-    ),
+    kneelingLegs(CLOTH.red),
     maleBody(skin, []),
     waistcloth(CLOTH.red, CLOTH.yellow, 130),
     belt(61, 528),
@@ -204,5 +196,5 @@ export const draw = (): string =>
     standAt(-154, 698, 0.58, lakshmana()),
     standAt(163, 698, 0.565, sita()),
     standAt(0, 704, 0.71, rama()),
-    at(-86, 748 - 700 * 0.35, hanuman(), { size: 0.35 }),
+    kneelAt(-86, 748, 0.35, hanuman()),
   );

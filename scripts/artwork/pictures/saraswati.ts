@@ -1,11 +1,11 @@
 // Saraswati on a white lotus: rosary and book above, the veena below, and her swan.
 import { swan } from '../kit/animals/birds';
 import { picture } from '../kit/draw/definitions';
-import { band, beads, leafGem } from '../kit/draw/goldwork';
-import { join, times } from '../kit/draw/lists';
-import { dot, line, shape } from '../kit/draw/marks';
+import { beads, leafGem } from '../kit/draw/goldwork';
+import { join } from '../kit/draw/lists';
+import { dot } from '../kit/draw/marks';
 import { around } from '../kit/draw/patterns';
-import { at, both } from '../kit/draw/placement';
+import { at } from '../kit/draw/placement';
 import { arm, rearArm } from '../kit/figure/arms';
 import { crossing, femaleBody, sleeved } from '../kit/figure/bodies';
 import { crown, earrings } from '../kit/figure/crowns';
@@ -17,9 +17,10 @@ import { belt, collar, loop } from '../kit/figure/jewels';
 import { easyLegs } from '../kit/figure/legs';
 import { onNeck } from '../kit/figure/posture';
 import { bindi } from '../kit/figure/tilaks';
-import { CLOTH, GOLD, GOLD_LIGHT, GOLD_LINE, GROUND, RUBY, SKIN } from '../kit/palette';
+import { CLOTH, GOLD, GROUND, SKIN } from '../kit/palette';
 import { lotusSeat } from '../kit/setting/seats';
 import { halo, shrine } from '../kit/setting/shrine';
+import { book } from '../kit/things/book';
 import { veena } from '../kit/things/instruments';
 import { WHITE } from '../kit/things/lotus';
 
@@ -30,15 +31,6 @@ const style = sleeved(CLOTH.yellow);
 const rosary = (): string =>
   beads('M0,-22 C-14,0 -16,56 4,58 C26,56 22,-4 0,-22', 5.4, '#eef8ff', '#55658a') +
   at(4, 60, leafGem(5, 18), { turn: 180 });
-
-/** A bundle of palm leaves between red boards. */
-const book = (): string =>
-  at(-2, 2, [
-    shape('M-42,-26 L42,-26 L42,-4 L-42,-4 Z', '#f6e3a8', GOLD_LINE),
-    times(4, (i) => line(`M-42,${-21 + i * 4} L42,${-21 + i * 4}`, '#b98a3c', 0.7)),
-    [-32, -5].map((y) => shape(`M-45,${y} L45,${y} L45,${y + 7} L-45,${y + 7} Z`, RUBY, GOLD_LIGHT, 1.4)),
-    both(band('M22,-32 L22,2', 3)),
-  ]);
 
 function figure(): string {
   const right = arm(

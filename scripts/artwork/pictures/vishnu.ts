@@ -1,14 +1,9 @@
 // Vishnu under the seven hoods of Shesha: discus and conch above, lotus and mace below.
-import { cobraHood, SNAKE, snakeBody } from '../kit/animals/snake';
+import { cobraHood, coil, snakeBody } from '../kit/animals/snake';
 import { vishnuForm } from '../kit/deities/vishnu';
-import { trace } from '../kit/draw/curves';
 import { picture } from '../kit/draw/definitions';
-import { dotted } from '../kit/draw/goldwork';
 import { join } from '../kit/draw/lists';
-import { form, line } from '../kit/draw/marks';
-import { along } from '../kit/draw/patterns';
 import { at } from '../kit/draw/placement';
-import { flank, tube } from '../kit/draw/tubes';
 import { arm } from '../kit/figure/arms';
 import { kirita, kundalas } from '../kit/figure/crowns';
 import { face, type Features } from '../kit/figure/face';
@@ -71,18 +66,6 @@ const hoods = (): string =>
   );
 
 function coils(): string {
-  const scale = line('M2,-4.5 C-4,-3 -4,3 2,4.5', SNAKE[1], 1.1);
-  const coil = (w: number, y: number): string => {
-    const spine = `M${-w},${y - 20} C${-w * 0.7},${y + 6} ${w * 0.7},${y + 6} ${w},${y - 20}`;
-    const radii = [16, 21, 22, 21, 16];
-    const row = (k: number): string => trace(flank(spine, radii, k));
-    return join(
-      form([tube(spine, radii)], SNAKE, 14),
-      [-0.55, -0.1, 0.3].map((k) => along(row(k), 9, scale)),
-      line(row(0.76), '#f6e3a8', 7),
-      dotted(row(0.76), 2, '#8a6a2c', 7),
-    );
-  };
   return join(
     snakeBody('M-170,716 C-236,716 -204,660 -226,624', [14, 11, 7, 2]),
     coil(128, 664),

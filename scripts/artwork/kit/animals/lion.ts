@@ -1,4 +1,4 @@
-// Durga's mount.
+// Durga's mount, and the face of Narasimha.
 import { type Point, sym } from '../draw/curves';
 import { stamp, vertical } from '../draw/definitions';
 import { band, dotted, leafGem, petal } from '../draw/goldwork';
@@ -11,7 +11,7 @@ import { BUTI } from '../figure/cloth';
 import { eye } from '../figure/eye';
 import { CLOTH, type Material, RUBY } from '../palette';
 
-const COAT: Material = ['#f6c674', '#c88430', '#64340c'];
+export const LION_COAT: Material = ['#f6c674', '#c88430', '#64340c'];
 const FAR_COAT: Material = ['#d49c4c', '#a06420', '#64340c'];
 const WHISKER_PAD: Material = ['#fff6e0', '#ecc890', '#64340c'];
 
@@ -27,22 +27,22 @@ const lock = (light: string, shadow: string): string =>
   );
 
 /** A calm lion's face in its mane, seen from the front. The origin is between the eyes. */
-export function lionHead(): string {
-  const [, shadow, lineColour] = COAT;
+export function lionHead(mark = at(0, -32, leafGem(5, 17), { turn: 180 })): string {
+  const [, shadow, lineColour] = LION_COAT;
   const ruff = (d: string, light: string, dark: string): string =>
     both(along(d, 17, lock(light, dark), { turn: 28 }));
   return join(
     oval(0, 18, 58, 70, '#6a2c0a'),
     ruff('M0,-36 C40,-38 56,-6 52,26 C48,54 24,76 2,82', '#b45c18', '#6a2c0a'),
     ruff('M0,-24 C28,-26 40,-4 37,20 C34,42 18,56 2,60', '#e08c2c', '#9a4812'),
-    both(form([tube('M33,-30 L38,-37', [11, 11])], COAT, 4, 1), oval(37, -35, 5.5, 6.5, '#9a4812')),
-    form([sym('M0,-36 C22,-40 42,-28 43,-4 C44,14 34,28 27,42 C22,56 12,64 0,64')], COAT, 11, 1.1),
+    both(form([tube('M33,-30 L38,-37', [11, 11])], LION_COAT, 4, 1), oval(37, -35, 5.5, 6.5, '#9a4812')),
+    form([sym('M0,-36 C22,-40 42,-28 43,-4 C44,14 34,28 27,42 C22,56 12,64 0,64')], LION_COAT, 11, 1.1),
     both(
       glow(12, 12, 7, 20, shadow, 0.9),
       at(
         5,
         -4,
-        eye(COAT, { open: 1.2, iris: '#b06a10', kohl: 3, brow: { colour: lineColour, weight: 2.4 } }),
+        eye(LION_COAT, { open: 1.2, iris: '#b06a10', kohl: 3, brow: { colour: lineColour, weight: 2.4 } }),
         { size: 0.66, turn: -4 },
       ),
     ),
@@ -55,7 +55,7 @@ export function lionHead(): string {
     ),
     shape(sym('M0,22 C6,21 13,21 13,25 C11,30 4,31 0,36'), '#7a3424', lineColour),
     fade(0.5, brush('M0,-32 L0,-10', 1.6, lineColour)),
-    at(0, -32, leafGem(5, 17), { turn: 180 }),
+    mark,
   );
 }
 
@@ -83,7 +83,7 @@ export function lionBody(): string {
     tube(`M${x + 30},-150 C${x + 50},-90 ${x - 14},-84 ${x},-22`, [46, 38, 21, 15, 15]);
   const saddle = 'M-118,-206 C-60,-212 20,-212 84,-206 L88,-112 C30,-98 -60,-98 -120,-112 Z';
   return join(
-    form([tube('M-170,-176 C-226,-170 -232,-130 -216,-96', [8, 6, 5])], COAT, 4, 1.1),
+    form([tube('M-170,-176 C-226,-170 -232,-130 -216,-96', [8, 6, 5])], LION_COAT, 4, 1.1),
     at(-218, -104, form([petal(11, 42)], ['#c8742a', '#6a2c0a', '#481c06'], 6, 1), { turn: 168 }),
     form([fore(170), hind(-112)], FAR_COAT, 9, 1.2),
     paw(170, FAR_COAT),
@@ -94,12 +94,12 @@ export function lionBody(): string {
         fore(112),
         hind(-172),
       ],
-      COAT,
+      LION_COAT,
       18,
       1.3,
     ),
-    paw(112, COAT),
-    paw(-172, COAT),
+    paw(112, LION_COAT),
+    paw(-172, LION_COAT),
     along('M-116,-108 C-60,-95 30,-95 84,-108', 14, leafGem(5, 16), { turn: 180 }),
     form([saddle], CLOTH.green, 12),
     scatter(saddle, 20, BUTI, 10),

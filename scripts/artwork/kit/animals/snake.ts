@@ -1,10 +1,11 @@
 // Cobras.
-import { sample, sym } from '../draw/curves';
+import { sample, sym, trace } from '../draw/curves';
 import { dotted, gem } from '../draw/goldwork';
 import { join, times } from '../draw/lists';
-import { brush, dot, form, shape } from '../draw/marks';
+import { brush, dot, form, line, shape } from '../draw/marks';
+import { along } from '../draw/patterns';
 import { both, fade } from '../draw/placement';
-import { type Radii, tube } from '../draw/tubes';
+import { flank, type Radii, tube } from '../draw/tubes';
 import { INK, type Material } from '../palette';
 
 export const SNAKE: Material = ['#5fae8c', '#1c5f52', '#08302a'];
@@ -43,3 +44,18 @@ export const snakeBody = (spine: string, radii: Radii, scales: Material = SNAKE)
     0.7,
     sample(spine, 7).map((p) => dot(p.x, p.y, 1.3, '#f6e3a8')),
   );
+
+export const snakeScale = (): string => line('M2,-4.5 C-4,-3 -4,3 2,4.5', SNAKE[1], 1.1);
+
+/** The near side of one coil, w to each side of the centre line. */
+export function coil(w: number, y: number): string {
+  const spine = `M${-w},${y - 20} C${-w * 0.7},${y + 6} ${w * 0.7},${y + 6} ${w},${y - 20}`;
+  const radii = [16, 21, 22, 21, 16];
+  const row = (k: number): string => trace(flank(spine, radii, k));
+  return join(
+    form([tube(spine, radii)], SNAKE, 14),
+    [-0.55, -0.1, 0.3].map((k) => along(row(k), 9, snakeScale())),
+    line(row(0.76), '#f6e3a8', 7),
+    dotted(row(0.76), 2, '#8a6a2c', 7),
+  );
+}

@@ -23,8 +23,8 @@ export interface VishnuForm {
   flowers: string[];
 }
 
-export function vishnuForm({ right, left, head, trim, flowers }: VishnuForm): string {
-  const skin = SKIN.blue;
+/** The upper pair of arms: the discus in the right hand and the conch in the left. */
+export function discusAndConch(skin: Material): string {
   const raised = (side: 1 | -1, held: string): string =>
     rearArm(
       skin,
@@ -36,6 +36,11 @@ export function vishnuForm({ right, left, head, trim, flowers }: VishnuForm): st
       { art: holdingHand(skin, held), turn: side * 4, flip: side > 0 },
       { girth: 0.94 },
     );
+  return raised(-1, discus()) + raised(1, conch());
+}
+
+export function vishnuForm({ right, left, head, trim, flowers }: VishnuForm): string {
+  const skin = SKIN.blue;
   const shrivatsa = at(-33, 424, around(3, 0, shape(petal(2.6, 8), GOLD_LIGHT, GOLD_LINE, 0.5)));
   const kaustubha = at(0, 438, [
     glow(0, 0, 26, 26, IVORY, 0.7),
@@ -45,8 +50,7 @@ export function vishnuForm({ right, left, head, trim, flowers }: VishnuForm): st
   return join(
     stole(trim),
     onNeck(longHair()),
-    raised(-1, discus()),
-    raised(1, conch()),
+    discusAndConch(skin),
     maleBody(skin, [right, left]),
     sacredThread(skin),
     standingDhoti(skin, CLOTH.yellow, trim),

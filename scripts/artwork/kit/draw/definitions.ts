@@ -24,6 +24,9 @@ const stops = (list: Stop[]): string =>
 export const vertical = (...list: Stop[]): string =>
   `url(#${define((id) => `<linearGradient id="${id}" x1="0" y1="0" x2="0" y2="1">${stops(list)}</linearGradient>`)})`;
 
+export const horizontal = (...list: Stop[]): string =>
+  `url(#${define((id) => `<linearGradient id="${id}">${stops(list)}</linearGradient>`)})`;
+
 export const radial = (...list: Stop[]): string =>
   `url(#${define((id) => `<radialGradient id="${id}">${stops(list)}</radialGradient>`)})`;
 

@@ -109,3 +109,12 @@ export const easyLegs = (skin: Material, cloth: Material, options: Drape = {}): 
       folds: 4,
     }),
   );
+
+/** Both thighs of a kneeling figure, whose knees rest at y = 700. */
+export const kneelingLegs = (cloth: Material): string =>
+  both(
+    form([tube('M30,580 C50,610 66,636 74,662', [48, 52, 48, 38])], cloth, 16),
+    times(3, (i) =>
+      fold(`M30,${630 + i * 18} C56,${640 + i * 20} 84,${624 + i * 22} ${94 + i * 6},${596 + i * 26}`, cloth),
+    ),
+  );
