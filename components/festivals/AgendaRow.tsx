@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Columns } from '@/components/ui/Columns';
+import { useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/state/clock';
 import { useDates } from '@/lib/state/wording';
@@ -10,8 +11,11 @@ import { FestivalCard } from './FestivalCard';
 
 function EntryCard({ entry }: { entry: Entry }): ReactElement {
   const today = useToday();
+  const { desktop } = useLayout();
   if ('eclipse' in entry) return <EclipseCard eclipse={entry.eclipse} />;
-  return <FestivalCard observance={entry.observance} breaksToday={entry.date < today} />;
+  return (
+    <FestivalCard observance={entry.observance} breaksToday={entry.date < today} withMeaning={desktop} />
+  );
 }
 
 export const AgendaRow = memo(function AgendaRow({

@@ -15,7 +15,12 @@ export function CardFacts({ facts }: { facts: Fact[] }): ReactElement | null {
             <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.5} className="shrink">
               {label}
             </Text>
-            <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.5} className="shrink">
+            <Text
+              variant="secondary"
+              weight="semibold"
+              maxFontSizeMultiplier={1.5}
+              className="ml-auto shrink text-right"
+            >
               {value}
             </Text>
           </View>

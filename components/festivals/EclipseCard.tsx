@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import type { LocalEclipse } from '@/lib/eclipses';
+import { type LocalEclipse, SUTAK_HOURS } from '@/lib/eclipses';
 import { useDates } from '@/lib/state/wording';
 import { CardFacts } from './CardFacts';
 import { EclipsePicture } from './EclipsePicture';
@@ -24,12 +24,17 @@ export function EclipseCard({ eclipse }: { eclipse: LocalEclipse }): ReactElemen
     >
       <VisibilityPill visible={view !== null} />
       {view ? (
-        <CardFacts
-          facts={[
-            [t('eclipses.sutakStarts'), dates.time(view.sutak.start, date)],
-            [t('eclipses.sutakEnds'), dates.time(view.sutak.end, date)],
-          ]}
-        />
+        <>
+          <CardFacts
+            facts={[
+              [t('eclipses.sutakStarts'), dates.time(view.sutak.start, date)],
+              [t('eclipses.sutakEnds'), dates.time(view.sutak.end, date)],
+            ]}
+          />
+          <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.5}>
+            {t('eclipses.sutakLead', { hours: SUTAK_HOURS[eclipse.eclipse.kind] })}
+          </Text>
+        </>
       ) : (
         <Text variant="secondary" tone="quiet" className="mt-1">
           {t('eclipses.noSutak')}

@@ -54,7 +54,7 @@ export function EclipsePicture({ eclipse, view }: LocalEclipse): ReactElement {
           ))}
           <Circle {...CENTRE} r={56} fill={`url(#${glow})`} />
           <Circle {...CENTRE} r={RADIUS} fill={light} />
-          <G clipPath={`url(#${disc})`}>
+          <G clipPath={solar ? undefined : `url(#${disc})`}>
             <Circle
               cx={CENTRE.cx + shift}
               cy={CENTRE.cy - shift}

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import type { FestivalOccurrence, Observance } from '@/lib/festivals';
 import { useNames } from '@/lib/state/names';
@@ -48,12 +47,13 @@ interface FestivalCardProps {
   observance: Observance;
   /** Yesterday's fast, still to be broken. */
   breaksToday?: boolean;
+  /** Loads the descriptions, which Today must not wait for. */
+  withMeaning?: boolean;
 }
 
-export function FestivalCard({ observance, breaksToday }: FestivalCardProps): ReactElement {
+export function FestivalCard({ observance, breaksToday, withMeaning }: FestivalCardProps): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
-  const { desktop } = useLayout();
   const { tz } = useCity();
   const basisLine = useBasisLine(observance);
   const { festival, occurrence } = observance;
@@ -69,7 +69,7 @@ export function FestivalCard({ observance, breaksToday }: FestivalCardProps): Re
       <Text variant="secondary" tone="quiet" maxFontSizeMultiplier={1.5}>
         {basisLine}
       </Text>
-      {desktop && <FestivalMeaning observance={observance} />}
+      {withMeaning && <FestivalMeaning observance={observance} />}
       <CardFacts facts={breaksToday ? breakFact(t, dates, occurrence) : factsOf(t, dates, tz, observance)} />
       {occurrence.nominalSun && (
         <Text variant="caption" tone="quiet">
