@@ -46,7 +46,8 @@ export function DaySlider({ offset, at, onChange }: DaySliderProps): ReactElemen
         </View>
         <Chip label={t('common.now')} onPress={() => onChange(0)} className="border-outline" />
       </View>
-      <View className="flex-row items-center p-1">
+      {/* A mouse drag would also select text here, and a browser ends the next drag to move that selection. */}
+      <View className="select-none flex-row items-center p-1">
         <IconButton
           icon="chevron-back"
           label={t('picker.previousDay')}
