@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { LIMITS, type RecitationBatch } from '@/lib/contract';
 import { aSankalp, aSession } from '@/lib/sankalp/testing/builders';

@@ -1,14 +1,20 @@
+import { PGlite } from '@electric-sql/pglite';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import type { Database } from '../db/database';
-import { openPglite } from '../db/embedded/pglite';
+import { migratePglite } from '../db/embedded/pglite';
 import { openPostgres } from '../db/postgres';
 import { createStandIn, SOURCE_MIGRATIONS, type StandIn, type StandInOptions } from '../stand-in';
-import { createScratchPostgres, TEST_DATABASE_URL } from './scratch-postgres';
+import { createScratchPostgres, runSql, TEST_DATABASE_URL } from './scratch-postgres';
 
-/** PostgreSQL when TEST_DATABASE_URL is set, else the embedded database in memory. */
-export async function openTestDatabase(): Promise<Database> {
-  if (!TEST_DATABASE_URL) return openPglite(SOURCE_MIGRATIONS);
+/** PostgreSQL when TEST_DATABASE_URL is set, else the embedded one in memory. A `dump` is loaded before migrating. */
+export async function openTestDatabase(dump = ''): Promise<Database> {
+  if (!TEST_DATABASE_URL) {
+    const pglite = await PGlite.create();
+    await pglite.exec(`${dump}; RESET ALL`);
+    return migratePglite(pglite, SOURCE_MIGRATIONS);
+  }
   const { url, drop } = await createScratchPostgres();
+  await runSql(url, dump);
   const { db, close } = await openPostgres(url, SOURCE_MIGRATIONS, () => undefined);
   return { db, close: () => close().then(drop) };
 }

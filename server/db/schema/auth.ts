@@ -1,4 +1,14 @@
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
 // better-auth reads and writes the first four tables, and sets their columns.
@@ -18,7 +28,7 @@ export const authUser = pgTable('auth_user', {
 });
 
 /** Deleting the user deletes the row. */
-export const owner = () =>
+export const owner = (): NotNull<PgUUIDBuilderInitial<''>> =>
   uuid()
     .notNull()
     .references(() => authUser.id, { onDelete: 'cascade' });

@@ -1,7 +1,7 @@
-import { customType, timestamp } from 'drizzle-orm/pg-core';
+import { customType, timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
 
 /** A timestamp that code reads as a Date. */
-export const moment = () => timestamp({ withTimezone: true, precision: 3 });
+export const moment = (): PgTimestampBuilderInitial<''> => timestamp({ withTimezone: true, precision: 3 });
 
 /** A timestamp that code reads as the ISO 8601 text that goes on the wire. */
 export const instant = customType<{ data: string; driverData: string }>({

@@ -1,10 +1,12 @@
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
-import { betterAuth } from 'better-auth/minimal';
+import { betterAuth, type BetterAuthOptions } from 'better-auth/minimal';
 import { bearer } from 'better-auth/plugins/bearer';
 import { LIMITS, type User } from '@/lib/contract';
 import type { Db } from '../../db/database';
 import { authAccount, authSession, authUser, authVerification } from '../../db/schema';
+
+export type Auth = ReturnType<typeof betterAuth<BetterAuthOptions>>;
 
 const DAY_SECONDS = 86_400;
 const RESET_LINK_SECONDS = 3600;
@@ -14,8 +16,8 @@ const BASE_URL = 'http://localhost';
 /** better-auth gives a reset token only to a callback. This carries it back to the call that asked. */
 const resetTokens = new WeakMap<Request, string>();
 
-export function createAuth(db: Db, secret: string, onPasswordReset: (user: User) => Promise<void>) {
-  return betterAuth({
+export function createAuth(db: Db, secret: string, onPasswordReset: (user: User) => Promise<void>): Auth {
+  return betterAuth<BetterAuthOptions>({
     secret,
     baseURL: BASE_URL,
     database: drizzleAdapter(db, {
@@ -45,8 +47,6 @@ export function createAuth(db: Db, secret: string, onPasswordReset: (user: User)
     telemetry: { enabled: false },
   });
 }
-
-export type Auth = ReturnType<typeof createAuth>;
 
 /** Null when no account has this address. */
 export async function issueResetToken(auth: Auth, email: string): Promise<string | null> {

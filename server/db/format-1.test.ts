@@ -1,0 +1,44 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { at } from '@/lib/sankalp/testing/builders';
+import { createStandIn } from '../stand-in';
+import { signIn } from '../testing/client';
+import { aBatch, aRecitation, totalOf } from '../testing/rows';
+import { openTestDatabase } from '../testing/server';
+
+const STORED_RECITATION = 'c4d9cf19-1b04-4a45-84ca-569a70f981cc';
+const UNDONE_RECITATION = '3f03a607-7e22-400a-b3d7-fd228c15d53b';
+
+test("a database of the first release opens with its user's rows and its editor's changes", async () => {
+  const database = await openTestDatabase(readFileSync(join(__dirname, 'fixtures/format-1.sql'), 'utf8'));
+  const server = await createStandIn({ database, clock: () => at('2025-03-14') });
+  onTestFinished(() => server.close());
+  const user = await signIn(server.fetch, 'meera@example.org', 'jai bajrang bali');
+
+  const { sankalps } = await user.call('listSankalps');
+  expect(sankalps).toMatchObject([
+    { name: 'हनुमान चालीसा', goal: 3, sessions: [{ reminderTime: '06:00' }, { reminderTime: '18:30' }] },
+  ]);
+  expect((await user.call('getProfile')).profile).toMatchObject({
+    contentLanguage: 'ta',
+    city: { tz: 'Asia/Kolkata' },
+  });
+  expect((await user.call('listStreaks')).streaks).toMatchObject([
+    { current: 2, best: 2, lastMetPeriod: '2025-03-13' },
+  ]);
+  expect((await user.call('listReminders')).reminders).toHaveLength(2);
+  expect((await user.call('listReadingPositions')).positions).toMatchObject([{ chapter: 3, lineIndex: 20 }]);
+  expect((await user.call('listFestivalReminders')).festivalReminders).toMatchObject([{ enabled: true }]);
+
+  // Two days of 3 and a mala of 108, and of these three only the last is new.
+  const sent = [{ id: STORED_RECITATION }, { id: UNDONE_RECITATION }, {}].map((fields) =>
+    aRecitation(sankalps[0]!, fields),
+  );
+  expect(totalOf((await user.call('postRecitations', aBatch(sent))).tallies)).toBe(2 * 3 + 108 + 1);
+
+  expect(await user.call('listFestivals', undefined, { edited: true })).toMatchObject({
+    festivals: [{ id: 'holi', artworkUrl: 'https://example.org/holi.webp' }],
+    withdrawn: ['onam'],
+  });
+});
