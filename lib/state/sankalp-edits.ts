@@ -54,7 +54,7 @@ export function saveSankalp(draft: SankalpDraft, id?: string): Promise<SaveOutco
     await sendBriefly();
     const error = store.snapshot().refusals[name]?.error;
     if (!error) return result;
-    await discardItems(store, [name]);
+    await saving(() => discardItems(store, [name]));
     if (error.code !== 'invalid_field') return failed(error.code);
     return { ok: false, errors: draftErrors([error], result.sankalp.sessions.length > 1) };
   });

@@ -6,6 +6,7 @@ import { createApi, type Api } from '../api';
 import { createClient, GUEST_STATE } from '../client';
 import { queueRecitation } from '../outbox';
 import type { FakePhone } from './fake-phone';
+import { aRecitation } from './recitations';
 
 export type Send = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -27,18 +28,6 @@ export function newAccount(send: Send): Promise<SignedIn> {
   return apiOver(send)('signUp', {
     body: { email: `${randomUUID()}@example.com`, password: 'om namah shivaya' },
   });
-}
-
-export function aRecitation(sankalp: Sankalp, fields: Partial<Recitation> = {}): Recitation {
-  return {
-    id: randomUUID(),
-    sankalpId: sankalp.id,
-    sessionId: sankalp.sessions[0]?.id ?? null,
-    periodKey: '2025-03-14',
-    completedAt: '2025-03-14T02:30:00.000Z',
-    count: 1,
-    ...fields,
-  };
 }
 
 /** Launches the client on a phone, with shorthands for what tests do most. */

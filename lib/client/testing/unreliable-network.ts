@@ -7,6 +7,8 @@ export const FATES = [
   'repeated',
   /** The caller gives up, and the request reaches the server much later. */
   'arrivesLate',
+  /** The request is held up on its way, and the caller waits. */
+  'requestHeld',
   /** The server does the work at once, and the reply is held up. */
   'replyHeld',
   'unauthorized',
@@ -18,30 +20,40 @@ export type Fate = (typeof FATES)[number];
 
 const STATUS = { unauthorized: 401, unavailable: 503, blocked: 403 };
 
-/** One tab's way to the server. Each request meets the next of `fates`, and is delivered once they run out. */
+/** One tab's way to the server. Each request meets the next of its fates, and is delivered once they run out. */
 export function unreliableNetwork(deliver: Send, late: (() => Promise<unknown>)[]) {
-  const network = {
-    fates: [] as Fate[],
-    /** Replies that wait for the test to let them through. */
-    held: [] as (() => void)[],
-    onHold: (): void => undefined,
+  let fates: Fate[] = [];
+  let gate = Promise.resolve();
+  let openGate = (): void => undefined;
+  let onHold = (): void => undefined;
+
+  return {
+    /** Resolves when a request or a reply is first held up, which lasts until `mend`. */
+    arrange(next: readonly Fate[]): Promise<void> {
+      fates = [...next];
+      gate = new Promise((resolve) => (openGate = resolve));
+      return new Promise((resolve) => (onHold = resolve));
+    },
+
+    mend(): void {
+      fates = [];
+      openGate();
+    },
 
     async send(url: string, init: RequestInit): Promise<Response> {
-      const fate = network.fates.shift() ?? 'delivered';
+      const fate = fates.shift() ?? 'delivered';
+      const [ownGate, tell] = [gate, onHold];
+      const hold = (): Promise<void> => (tell(), ownGate);
+
       if (fate in STATUS) return new Response('', { status: STATUS[fate as keyof typeof STATUS] });
       if (fate === 'arrivesLate') late.push(() => deliver(url, init));
       if (fate === 'dropped' || fate === 'arrivesLate') throw new TypeError('fetch failed');
+      if (fate === 'requestHeld') await hold();
       if (fate === 'repeated') await deliver(url, init);
       const response = await deliver(url, init);
       if (fate === 'replyLost') throw new TypeError('fetch failed');
-      if (fate === 'replyHeld') {
-        await new Promise<void>((release) => {
-          network.held.push(release);
-          network.onHold();
-        });
-      }
+      if (fate === 'replyHeld') await hold();
       return response;
     },
   };
-  return network;
 }

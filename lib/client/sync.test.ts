@@ -1,0 +1,233 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import type { SignedIn } from '@/lib/contract';
+import { asDeleted, type Sankalp } from '@/lib/sankalp';
+import { aSankalp, at, IN_DELHI } from '@/lib/sankalp/testing/builders';
+import { createStandIn, type StandIn } from '@/server/stand-in';
+import { discardItems, queueEdit, queueUndo, retryItems } from './outbox';
+import { StorageFull } from './safe-write';
+import { fakePhone, type FakePhone } from './testing/fake-phone';
+import { newAccount, openClient, type OpenClient, type Send } from './testing/open-client';
+
+const NOW = at('2025-03-14');
+
+let server: StandIn;
+let account: SignedIn;
+let phone: FakePhone;
+let app: OpenClient;
+let sankalp: Sankalp;
+const running: OpenClient[] = [];
+
+async function launch(on: FakePhone, send: Send = server.fetch): Promise<OpenClient> {
+  running.push(await openClient(on, send));
+  return running.at(-1)!;
+}
+
+async function secondDevice(): Promise<OpenClient> {
+  const other = await launch(fakePhone(NOW));
+  await other.client.enter(account);
+  await other.sync();
+  return other;
+}
+
+const save = (on: OpenClient, value: Sankalp) => queueEdit(on.client.store(), 'sankalp', value);
+const keysWith = (part: string): string[] => [...phone.disk.keys()].filter((key) => key.includes(part));
+
+beforeAll(async () => void (server = await createStandIn()));
+afterAll(() => server.close());
+afterEach(() => running.splice(0).forEach((each) => each.quit()));
+beforeEach(async () => {
+  await server.reset();
+  account = await newAccount(server.fetch);
+  phone = fakePhone(NOW);
+  app = await launch(phone);
+  await app.client.enter(account);
+  await save(app, (sankalp = aSankalp()));
+});
+
+describe('what is made offline', () => {
+  test('is sent parents first, and then only a tally is kept', async () => {
+    await app.recite(sankalp);
+    await app.recite(sankalp, { count: 108 });
+    expect(app.state.unsent).toBe(3);
+    await app.sync();
+    expect(server.requests.slice(1, 3).map(({ route }) => route)).toEqual(['putSankalp', 'postRecitations']);
+    expect([app.state.unsent, app.total(sankalp), keysWith(':out:')]).toEqual([0, 109, []]);
+    expect((await secondDevice()).total(sankalp)).toBe(109);
+  });
+
+  test('is never shown twice, though every reply of a long queue is lost once', async () => {
+    for (let bead = 0; bead < 1100; bead++) await app.recite(sankalp);
+    let posts = 0;
+    const lossy = await launch(phone, async (url, init) => {
+      const response = await server.fetch(url, init);
+      if (url === '/api/recitations' && posts++ % 2 === 0) throw new TypeError('fetch failed');
+      return response;
+    });
+    while (lossy.state.unsent > 0) {
+      await lossy.sync();
+      expect(lossy.total(sankalp)).toBe(1100);
+    }
+    expect([posts, (await secondDevice()).total(sankalp)]).toEqual([6, 1100]);
+  });
+
+  test('is undone everywhere, even when the recitation only seemed unsent', async () => {
+    const recitation = await app.recite(sankalp);
+    server.setFaults({ loseReply: true, only: ['postRecitations'], times: 1 });
+    await app.sync();
+    await queueUndo(app.client.store(), recitation);
+    expect(app.total(sankalp)).toBe(0);
+    await app.sync();
+    expect([app.total(sankalp), (await secondDevice()).total(sankalp)]).toEqual([0, 0]);
+  });
+});
+
+describe('between devices', () => {
+  test('the later edit wins, whichever is sent first', async () => {
+    await app.sync();
+    const other = await secondDevice();
+    await save(app, aSankalp({ name: 'Earlier' }, NOW, IN_DELHI, sankalp));
+    await save(other, aSankalp({ name: 'Later' }, NOW + 1000, IN_DELHI, sankalp));
+    await other.sync();
+    await app.sync();
+    expect(app.state).toMatchObject({ sankalps: [{ name: 'Later' }], unsent: 0 });
+  });
+
+  test('a deletion wins over a later edit, and a late recitation revives nothing', async () => {
+    await app.sync();
+    const other = await secondDevice();
+    await save(other, asDeleted(sankalp, NOW));
+    await other.sync();
+    await save(app, aSankalp({ name: 'Later' }, NOW + 1000, IN_DELHI, sankalp));
+    await app.recite(sankalp);
+    await app.sync();
+    await other.sync();
+    for (const { state } of [app, other])
+      expect(state).toMatchObject({ sankalps: [], unsent: 0, refused: [] });
+  });
+});
+
+describe('a failure', () => {
+  test.each([408, 429, 500, 503, 200])('with status %i and a page of HTML is tried again', async (status) => {
+    const behindProxy = await launch(phone, async () => new Response('<html></html>', { status }));
+    await behindProxy.recite(sankalp);
+    await behindProxy.sync();
+    expect(behindProxy.state).toMatchObject({ phase: 'waiting', unsent: 2, refused: [] });
+  });
+
+  test('with 401 keeps the queue, over a restart too, until the same user signs in', async () => {
+    await app.recite(sankalp);
+    server.setFaults({ unauthorized: true, times: 1 });
+    await app.sync();
+    await vi.waitFor(() => expect(phone.disk.get('authToken')).not.toContain(account.authToken));
+    const restarted = await launch(phone);
+    await restarted.recite(sankalp);
+    expect(restarted.state).toMatchObject({ status: 'expired', user: account.user, unsent: 3 });
+    await restarted.client.enter(account);
+    await restarted.sync();
+    expect((await secondDevice()).total(sankalp)).toBe(2);
+  });
+
+  test('of one item lists it as not synced, blocks nothing, and is not sent again unasked', async () => {
+    const stray = { ...sankalp, id: randomUUID() };
+    await app.recite(stray);
+    await app.recite(sankalp);
+    await app.sync();
+    await app.sync();
+    expect(app.state.refused).toMatchObject([
+      { kind: 'recitation', count: 1, error: { code: 'unknown_sankalp' } },
+    ]);
+    expect(server.requests.findLast(({ route }) => route === 'postRecitations')?.body).toMatchObject({
+      recitations: [],
+    });
+    expect((await secondDevice()).total(sankalp)).toBe(1);
+
+    await discardItems(
+      app.client.store(),
+      app.state.refused.map(({ name }) => name),
+    );
+    expect(app.state).toMatchObject({ refused: [], unsent: 0 });
+  });
+
+  test('of a sankalp holds its recitations until the user tries it again', async () => {
+    await app.recite(sankalp);
+    server.setFaults({ failure: 'too_many_sankalps', only: ['putSankalp'], times: 1 });
+    await app.sync();
+    expect(app.state).toMatchObject({ unsent: 2, refused: [{ kind: 'sankalp', sankalpId: sankalp.id }] });
+    expect(app.total(sankalp)).toBe(1);
+
+    await retryItems(
+      app.client.store(),
+      app.state.refused.map(({ name }) => name),
+    );
+    await app.sync();
+    expect((await secondDevice()).total(sankalp)).toBe(1);
+  });
+});
+
+test("one user's queue is neither shown to another nor sent under their token", async () => {
+  await app.recite(sankalp);
+  await app.client.leave({ erase: false });
+  expect(app.state).toMatchObject({ status: 'guest', sankalps: [], unsent: 0 });
+  await app.client.enter(await newAccount(server.fetch));
+  await app.sync();
+  expect(JSON.stringify(server.requests)).not.toContain(sankalp.id);
+
+  await app.client.enter(account);
+  expect([app.state.unsent, app.total(sankalp)]).toEqual([2, 1]);
+});
+
+test('two tabs that count at once overwrite nothing', async () => {
+  const tabs = [app, await launch(phone)];
+  await Promise.all(
+    tabs.map(async (tab) => {
+      for (let round = 0; round < 5; round++)
+        await Promise.all([tab.recite(sankalp), tab.sync(), tab.recite(sankalp)]);
+    }),
+  );
+  for (const tab of [...tabs, ...tabs]) await tab.sync();
+  expect(tabs.map((tab) => tab.total(sankalp))).toEqual([20, 20]);
+});
+
+describe('a damaged value', () => {
+  test.each(['ledger', 'copies:sankalp', 'refusals', 'blessed', 'authToken'])(
+    'in %s costs no recitation',
+    async (name) => {
+      await app.recite(sankalp);
+      await app.sync();
+      await app.recite(sankalp);
+      phone.disk.set(name === 'authToken' ? name : `user:${account.user.id}:v1:${name}`, '{"counts":{"a');
+      const restarted = await launch(phone);
+      await restarted.client.enter(account);
+      await restarted.sync();
+      expect([restarted.total(sankalp), restarted.state.sankalps]).toEqual([2, [sankalp]]);
+    },
+  );
+
+  test('in the queue is listed, and the rest is sent', async () => {
+    const { id } = await app.recite(sankalp);
+    await app.recite(sankalp);
+    phone.disk.set(keysWith(id)[0]!, 'null');
+    await app.sync();
+    expect([app.total(sankalp), app.state.refused]).toMatchObject([1, [{ kind: 'damaged' }]]);
+  });
+});
+
+describe('a full device', () => {
+  test('gives up its caches for a recitation, and then fails without showing a count that is not saved', async () => {
+    phone.disk.set('cache:text', 'x'.repeat(500));
+    phone.quota = phone.used();
+    await app.recite(sankalp);
+    expect(keysWith('cache:')).toEqual([]);
+    await expect(app.recite(sankalp)).rejects.toThrow(StorageFull);
+    expect(app.total(sankalp)).toBe(1);
+  });
+
+  test('still drains the queue that filled it', async () => {
+    await app.sync();
+    for (let bead = 0; bead < 20; bead++) await app.recite(sankalp);
+    phone.quota = phone.used();
+    await app.sync();
+    expect([app.state.unsent, app.total(sankalp)]).toEqual([0, 20]);
+  });
+});

@@ -1,0 +1,77 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import type { Notification, NotificationResponse } from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notice } from '@/lib/client/ports';
+import { pushGateway } from './push-gateway';
+import { setNotificationChannelAsync, system } from './testing/expo-notifications';
+
+const NOTICE: Notice = {
+  id: 'sankalp:morning:2025-05-16',
+  fireAt: Date.parse('2025-05-16T06:00:00+05:30'),
+  channel: 'sankalps',
+  title: 'Hanuman Chalisa',
+  body: 'It is time.',
+  path: '/reader/hanuman-chalisa?sankalp=1',
+};
+
+beforeEach(() => system.scheduled.clear());
+
+test('a notice becomes one dated notification, which its ticket cancels', async () => {
+  await pushGateway.schedule({ ...NOTICE, body: 'An earlier wording.' });
+  const ticketId = await pushGateway.schedule(NOTICE);
+  expect([...system.scheduled.values()]).toMatchObject([
+    {
+      content: { title: NOTICE.title, body: NOTICE.body, data: { path: NOTICE.path } },
+      trigger: { type: 'date', date: NOTICE.fireAt, channelId: 'sankalps' },
+    },
+  ]);
+  expect(await pushGateway.pending()).toEqual([{ id: NOTICE.id, ticketId }]);
+  await pushGateway.cancel(ticketId);
+  expect(await pushGateway.pending()).toEqual([]);
+});
+
+test('only Android has channels', async () => {
+  await pushGateway.nameChannels({ sankalps: 'संकल्प', festivals: 'पर्व' });
+  const channels = [
+    ['sankalps', { name: 'संकल्प' }],
+    ['festivals', { name: 'पर्व' }],
+  ];
+  expect(setNotificationChannelAsync.mock.calls).toMatchObject(Platform.OS === 'android' ? channels : []);
+});
+
+test('the "denied" that Android 13 reports before any prompt is not a refusal', async () => {
+  system.permission = { granted: false, canAskAgain: false, status: 'denied' };
+  expect(await pushGateway.permission()).toBe('denied');
+  system.permission = system.answer = { granted: false, canAskAgain: true, status: 'denied' };
+  expect(await pushGateway.permission()).toBe('undetermined');
+  expect([await pushGateway.requestPermission(), await pushGateway.permission()]).toEqual([
+    'denied',
+    'denied',
+  ]);
+  system.permission = { granted: true, canAskAgain: true, status: 'granted' };
+  expect(await pushGateway.permission()).toBe('granted');
+});
+
+test('a reminder that arrives over the app shows and sounds, unless it is told to be quiet', async () => {
+  const behaviour = () => system.handler?.handleNotification({} as Notification);
+  expect(await behaviour()).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+  pushGateway.setQuiet(true);
+  expect(await behaviour()).toMatchObject({
+    shouldShowBanner: false,
+    shouldPlaySound: false,
+    shouldShowList: true,
+  });
+});
+
+test('each tap opens its screen once, the tap that launched the app included', () => {
+  const tap = (path?: string) =>
+    ({ notification: { request: { content: { data: { path } } } } }) as unknown as NotificationResponse;
+  const open = jest.fn();
+  system.lastResponse = tap(NOTICE.path);
+  pushGateway.subscribeToTaps(open)();
+  const stop = pushGateway.subscribeToTaps(open);
+  for (const listener of system.tapListeners) [tap('/festival/ekadashi'), tap()].forEach(listener);
+  stop();
+  expect(open.mock.calls).toEqual([[NOTICE.path], ['/festival/ekadashi']]);
+  expect(system.tapListeners.size).toBe(0);
+});
