@@ -28,7 +28,7 @@ export function CadenceColumns({ sankalps, chosen, onChoose }: CadenceColumnsPro
           <SankalpRow
             key={progress.sankalp.id}
             progress={progress}
-            stacked={tablet && width / textScale < 1000}
+            stacked={tablet && width / textScale < 1200}
           />
         ))
       : [

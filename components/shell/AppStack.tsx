@@ -5,9 +5,10 @@ import { withScreenBoundary } from '@/components/recovery/ScreenBoundary';
 import { useColors } from '@/components/ui/Theme';
 import { useReminderTaps } from '@/lib/state/notifications';
 import { useSettings } from '@/lib/state/settings';
+import './browser-back';
 
 /** A link in an e-mail, or from a store listing, may be opened where the app has never run. */
-const WITHOUT_CITY = ['reset-password', 'about', '+not-found'];
+const WITHOUT_CITY = ['reset-password', 'delete-account', 'about', '+not-found'];
 
 /** Onboarding stands in for any screen until there is a city, so a link still arrives where it led. */
 function AfterOnboarding({ children }: { children: ReactNode }): ReactNode {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { aSankalp } from '@/lib/sankalp/testing/builders';
-import { signUp } from '@/server/testing/client';
+import { PASSWORD, signUp } from '@/server/testing/client';
 import { FRIDAY } from './app';
 
 export { aSession } from '@/lib/sankalp/testing/builders';
-export { PASSWORD } from '@/server/testing/client';
+export { PASSWORD };
 
 /**
  * Makes an account with these sankalps (fields of the form's draft), begun at `now`, and has `page` start signed
@@ -44,4 +44,12 @@ export function addCounts(account, sankalp, counts, session = 0) {
 export async function storedTotal(account) {
   const { tallies } = await account.call('postRecitations', { cursor: 0, recitations: [], undone: [] });
   return tallies.reduce((total, { count }) => total + count, 0);
+}
+
+/** Fills and sends the sign-in form, which must be open. */
+export async function signInThroughForm(page, email, password = PASSWORD) {
+  const shown = (testId) => page.getByTestId(testId).filter({ visible: true });
+  await shown('email').fill(email);
+  await shown('password').fill(password);
+  await shown('submit').click();
 }
