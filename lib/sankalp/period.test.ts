@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { daylight, limbAt } from '@/lib/panchang';
 import { addDays, dateAt, DAY_MS, HOUR_MS, weekdayOf } from '@/lib/time';

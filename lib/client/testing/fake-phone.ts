@@ -82,6 +82,8 @@ export function fakePhone(now: number, disk = new Map<string, string>()) {
           platform: 'android',
           languages: ['en'],
           timeZone: null,
+          hasMapKey: false,
+          openUrl: async () => undefined,
           openSystemSettings: async () => undefined,
           reload: async () => undefined,
         },
