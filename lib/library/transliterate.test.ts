@@ -32,6 +32,15 @@ describe('transliterate', () => {
     expect(transliterate('अधरं मधुरं', 'sa')).toBe('Adharam madhuram');
   });
 
+  it('writes anusvara as m before a semivowel or sibilant only in Sanskrit', () => {
+    expect(transliterate('संशयः संयमी सिंहनादं संक्षयं', 'sa')).toBe('Samshayah samyami simhanadam sankshayam');
+    expect(transliterate('संसय', 'awa')).toBe('Sansay');
+  });
+
+  it('parts the words that announce Krishna in the Gita', () => {
+    expect(transliterate('श्रीभगवानुवाच', 'sa')).toBe('Shri Bhagavan uvacha');
+  });
+
   it('tells a Sanskrit ending from a nasal vowel', () => {
     expect(transliterate('सुंदरं महँ काँपै', 'awa')).toBe('Sundaram mahan kanpai');
   });

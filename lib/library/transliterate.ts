@@ -1,5 +1,5 @@
 import type { TextLine } from './schema';
-import { EXCEPTIONS } from './transliteration/exceptions';
+import { EXCEPTIONS, SANSKRIT_EXCEPTIONS } from './transliteration/exceptions';
 import { spell } from './transliteration/letters';
 import { isName } from './transliteration/names';
 import { dropSilentA } from './transliteration/silent-a';
@@ -11,7 +11,7 @@ const capitalise = (text: string): string => text.replace(/[a-z]/i, (letter) => 
 
 function spellWord(word: string, language: string): string {
   const isSpoken = language !== 'sa';
-  const exception = isSpoken ? EXCEPTIONS[word] : undefined;
+  const exception = (isSpoken ? EXCEPTIONS : SANSKRIT_EXCEPTIONS)[word];
   if (exception) return exception;
   const honoured = /^श्री(..+)/.exec(word)?.[1];
   if (honoured && isName(honoured, language)) return `Shri ${spellWord(honoured, language)}`;

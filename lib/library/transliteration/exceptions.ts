@@ -28,8 +28,24 @@ const COMPOUNDS = `
   महिषासुरमथनी Mahishasurmathani  संजीवनी sanjivani  त्रिभुवनभुवनी tribhuvanbhuvani  तुजऐसी tuj-aisi
   जन्ममरणाते janmamaranate  प्रसन्नवदने prasannavadane  क्लेशांपासुनि kleshanpasuni`;
 
-/** Spellings, capitals included, that replace the rules in the spoken languages. Sanskrit needs none. */
+/** The Sundarkand's metre sounds an a that the rules would drop. */
+const SUNG_IN_FULL = `
+  सुंदरायतना sundarayatana  ढनमनी dhanamani  निसिचरी nisichari  नरहरी Narahari  अनुचरीं anucharin
+  मंदोदरी Mandodari  त्रिजटा Trijata  सबन्हौ sabanhau  पुलकावलि pulakavali  नारदादि Naradadi  खरभरे kharabhare
+  भूधराकार bhudharakar  सचराचर sacharachar  श्रवनामृत shravanamrit  प्रनतारति pranatarati  सहसानन sahasanan
+  कोसलाधीस Kosaladhis  भुवनेस्वर bhuvanesvar  सुहावनी suhavani  पावनी pavani  भावनी bhavani  बिकटानन bikatanan
+  बिकटासि Bikatasi  सरनागत saranagat  सुखदायनी sukhadayani  अनपायनी anapayani  रजनीचर rajanichar
+  जामवंत Jamvant  डगमगाहिं dagmagahin  जानकी Janaki  जानकीं Janakin`;
+
+/** Spellings, capitals included, that replace the rules in the spoken languages. */
 export const EXCEPTIONS: Record<string, string | undefined> = {
-  ...table([FAMILIAR, LONG_VOWELS, NAMES, COMPOUNDS].join(' ')),
+  ...table([FAMILIAR, LONG_VOWELS, NAMES, COMPOUNDS, SUNG_IN_FULL].join(' ')),
   श्रीगुरु: 'Shri Guru',
+};
+
+export const SANSKRIT_EXCEPTIONS: Record<string, string | undefined> = {
+  श्रीभगवानुवाच: 'Shri Bhagavan uvacha',
+  गणपतये: 'Ganapataye',
+  शिवोऽहं: 'Shivoham',
+  शिवोऽहम्: 'Shivoham',
 };

@@ -34,7 +34,8 @@ function spellVowel({ consonants, vowel }: Syllable, index: number, language: st
 
 function spellNasal({ nasal, vowel }: Syllable, next: Syllable | undefined, language: string): string {
   if (nasal !== 'anusvara') return nasal ? 'n' : '';
-  if (next) return /^[पफबभम]/.test(next.consonants.join('')) ? 'm' : 'n';
+  const takesM = language === 'sa' ? /^[प-ह]/ : /^[प-म]/; // samshaya in Sanskrit, sansay in Awadhi
+  if (next) return takesM.test(next.consonants.join('')) ? 'm' : 'n';
   // A final अं is a Sanskrit ending in any language: svayam, sundaram.
   return language === 'sa' || vowel === INHERENT ? 'm' : 'n';
 }
