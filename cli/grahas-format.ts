@@ -1,6 +1,6 @@
 import type { GrahaPosition } from '@/lib/sky';
 import { clockDate, formatClock } from '@/lib/time';
-import words from '@/lib/wording/en/sky.json';
+import { sky as words } from '@/lib/wording/locales/en.json';
 import { columns, type Format, iso, longDate } from './output';
 
 interface Sky {

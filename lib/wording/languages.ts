@@ -1,5 +1,5 @@
-import en from './en';
-import hi from './hi';
+import en from './locales/en.json';
+import hi from './locales/hi.json';
 
 export type Strings = typeof en;
 
