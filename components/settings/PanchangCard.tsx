@@ -5,6 +5,7 @@ import { CityRow } from '@/components/date-city/CityRow';
 import { CitySheet } from '@/components/date-city/CitySheet';
 import { Card } from '@/components/ui/Card';
 import { Rows } from '@/components/ui/Rows';
+import { changeTradition } from '@/lib/state/festival-reminders';
 import { changeSettings, useCity, useMonthSystem, useSettings } from '@/lib/state/settings';
 import { Choice } from './Choice';
 
@@ -33,7 +34,7 @@ export function PanchangCard(): ReactElement {
             values={['smarta', 'vaishnava']}
             labelOf={(value) => t(`settings.tradition.${value}`)}
             value={tradition}
-            onChange={(value) => changeSettings({ ekadashiTradition: value })}
+            onChange={(value) => void changeTradition(value)}
           />
         </View>
       </Rows>

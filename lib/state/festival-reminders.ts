@@ -1,8 +1,11 @@
 import { queueEdit } from '@/lib/client/outbox';
 import type { FestivalReminder } from '@/lib/contract';
+import { isKeptBy, type Festival } from '@/lib/festivals';
 import { stampAfter } from '@/lib/sankalp';
 import { failed, saving, usePractice, type Outcome } from './practice';
+import { remindedFestivals } from './reminded-festivals';
 import { ports } from './runtime';
+import { changeSettings, type Settings } from './settings';
 
 const switchOf = (switches: FestivalReminder[], festivalId: string): FestivalReminder | undefined =>
   switches.find((reminder) => reminder.festivalId === festivalId);
@@ -17,4 +20,23 @@ export async function setFestivalReminder(festivalId: string, enabled: boolean):
   if (status === 'guest') return failed('unauthorized');
   const updatedAt = stampAfter(switchOf(festivalReminders, festivalId)?.updatedAt, ports().clock.now());
   return saving((store) => queueEdit(store, 'festivalReminder', { festivalId, enabled, updatedAt }));
+}
+
+/** The day's place in the calendar, whichever way a tradition picks the date. */
+const occasionOf = ({ rule }: Festival): string => JSON.stringify({ ...rule, day: null });
+
+/** Each tradition has its own Ekadashi, so a reminder that is on moves across with the user. */
+export async function changeTradition(tradition: Settings['ekadashiTradition']): Promise<void> {
+  changeSettings({ ekadashiTradition: tradition });
+  const { festivalReminders } = usePractice.getState();
+  const festivals = remindedFestivals();
+  const left = festivals.filter(
+    (festival) => !isKeptBy(festival, tradition) && switchOf(festivalReminders, festival.id)?.enabled,
+  );
+  for (const before of left) {
+    const after = festivals.find(
+      (festival) => festival.tradition === tradition && occasionOf(festival) === occasionOf(before),
+    );
+    if (after && (await setFestivalReminder(after.id, true)).ok) await setFestivalReminder(before.id, false);
+  }
 }
