@@ -6,7 +6,9 @@ import { useLocalizer } from '@/lib/state/wording';
 /** A city with its state and country, which tell namesakes apart. */
 export function CityRow({ city, onPress }: { city: City; onPress?: () => void }): ReactElement {
   const { own } = useLocalizer();
-  const whereabouts = [city.region, countryName(city.country)].flatMap((name) => (name ? own(name) : []));
+  // A region with no Hindi name is left out beside a city that has one.
+  const region = city.region && own(city.name) !== city.name.en && !city.region.hi ? null : city.region;
+  const whereabouts = [region, countryName(city.country)].flatMap((name) => (name ? own(name) : []));
   return (
     <LinkRow
       testID="city-row"

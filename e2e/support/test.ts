@@ -4,6 +4,7 @@ import { startStandIn } from '@/server/stand-in';
 /** Each worker has a stand-in backend that also serves the exported app. An uncaught page error fails the test. */
 export const test = base.extend({
   sharedBackend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const backend = await startStandIn({ webDir: process.env.WEB_DIR ?? 'dist/web' });
       await provide(backend);
