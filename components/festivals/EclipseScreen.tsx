@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Card } from '@/components/ui/Card';
+import { useLayout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -56,6 +57,7 @@ function Sutak({ kind, view: { sutak } }: { kind: Eclipse['kind']; view: Eclipse
 }
 
 export function EclipseScreen({ id }: { id: string }): ReactElement {
+  const { cramped } = useLayout();
   const { t } = useTranslation();
   const dates = useDates();
   const city = useLocalizer().own(useCity().name);
@@ -70,9 +72,11 @@ export function EclipseScreen({ id }: { id: string }): ReactElement {
       <Page reading>
         <Card title={localEclipseName(t, local)} accessory={<VisibilityPill visible={view !== null} />}>
           <View className="flex-row items-center gap-3">
-            <View className="w-18">
-              <EclipsePicture {...local} />
-            </View>
+            {!cramped && (
+              <View className="w-18">
+                <EclipsePicture {...local} />
+              </View>
+            )}
             <View className="flex-1">
               <Text variant="heading">{dates.full(date)}</Text>
               <Text variant="secondary" tone="quiet">

@@ -1,0 +1,21 @@
+import { openApp } from './support/app';
+import { expect, test } from './support/test';
+
+test.use({ serviceWorkers: 'allow' });
+
+test('after one visit, Today, the Library and a text never opened all load with no network', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await expect
+    .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'), { timeout: 60_000 })
+    .toBe('activated');
+  await context.setOffline(true);
+
+  await page.reload();
+  await expect(page.getByTestId('sunrise')).toContainText('6:32 AM');
+  await page.goto('/library');
+  await page.getByTestId('text-hanuman-chalisa').click();
+  await expect(page.getByTestId('line-3')).toContainText('जय हनुमान ज्ञान गुन सागर');
+});
