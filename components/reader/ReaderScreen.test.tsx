@@ -1,0 +1,69 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+import { openApp } from '@/components/testing/open-app';
+import aarti from '@/content/texts/jai-ganesh-deva.json';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}));
+
+const SLOWLY = { timeout: 30_000 };
+const LAST = aarti.lines.length;
+
+const felt = (style) => impactAsync.mock.calls.filter(([given]) => given === style).length;
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const expectLit = (number) => expect(screen.getByTestId(`line-${number}`).props['aria-current']).toBe(true);
+const expectCount = (count) => expect(screen.getByTestId('count')).toHaveTextContent(String(count));
+
+async function forward(times = 1) {
+  for (let tap = 0; tap < times; tap++) await act(async () => fireEvent.press(screen.getByTestId('forward')));
+}
+
+async function openAarti({ screenReader }) {
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValue(screenReader);
+  await openApp('/library');
+  fireEvent.press(await screen.findByTestId(`text-${aarti.id}`, {}, SLOWLY));
+  await screen.findByTestId('line-1', {}, SLOWLY);
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  impactAsync.mockClear();
+});
+
+test('Forward to the end of an aarti counts once with the firmer haptic, and it restarts by itself', async () => {
+  await openAarti({ screenReader: false });
+  await forward(LAST - 2);
+  expectCount(0);
+  expect(felt(ImpactFeedbackStyle.Light)).toBe(LAST - 2);
+  expect(felt(ImpactFeedbackStyle.Heavy)).toBe(0);
+
+  await forward();
+  expectLit(LAST);
+  expectCount(1);
+
+  await wait(30_000);
+  expectLit(1);
+  expectCount(1);
+  expect(felt(ImpactFeedbackStyle.Heavy)).toBe(1);
+});
+
+test('with a screen reader on, the last line stays until Forward restarts the text', async () => {
+  await openAarti({ screenReader: true });
+  await forward(LAST - 1);
+  await wait(30_000);
+  expectLit(LAST);
+
+  await forward();
+  expectLit(1);
+  expectCount(1);
+});
+
+test('Settings opens on a phone', async () => {
+  await openApp('/settings');
+  expect(await screen.findByText('Language of tithi and festival names', {}, SLOWLY)).toBeOnTheScreen();
+});
