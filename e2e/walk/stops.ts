@@ -1,0 +1,173 @@
+import { forward } from '../support/reader';
+
+const tap = (testId) => (page) => page.getByTestId(testId).filter({ visible: true }).first().click();
+const press =
+  (key) =>
+  (page, { t }) =>
+    page
+      .getByRole('button', { name: t(key), exact: true })
+      .last()
+      .click();
+const pick =
+  (key) =>
+  (page, { t }) =>
+    page
+      .getByRole('radio', { name: t(key) })
+      .last()
+      .click();
+const type = (testId, text) => (page) => page.getByTestId(testId).last().fill(text);
+const search = (text) => (page) => page.getByRole('searchbox').last().fill(text);
+const fault =
+  (faults) =>
+  (page, { backend }) =>
+    backend.setFaults(faults);
+const until = (testId) => (page) => page.getByTestId(testId).filter({ visible: true }).first().waitFor();
+
+async function close(page, { t }) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close'), exact: true })
+    .click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+const sankalp =
+  (suffix) =>
+  ({ sankalps }) =>
+    `/sankalp/${sankalps[0].id}${suffix}`;
+
+/**
+ * For each route file, the visits that show it. A visit is a path and then its views; a view is a name, or the
+ * component that holds its sheet, and the steps that lead to it from the view before.
+ */
+export const SIGNED_IN = {
+  '(tabs)/index': [
+    [
+      '/',
+      ['today', until('sankalp-row')],
+      ['today/LimbSheet', tap('karana')],
+      ['date-city/DateCitySheet', close, tap('date-chip')],
+      ['city-tab', pick('picker.city'), until('city-row')],
+    ],
+  ],
+  '(tabs)/library': [
+    ['/library', ['library', until('text-bhagavad-gita')], ['library-empty', search('9999')]],
+  ],
+  '(tabs)/sadhana': [
+    ['/sadhana', ['sadhana', until('sankalp-row')], ['sadhana-monthly', tap('column-monthly')]],
+  ],
+  '(tabs)/sky': [['/sky', ['chakra', until('chakra')], ['orbits', pick('sky.orbits'), until('orbits')]]],
+  '(tabs)/festivals': [['/festivals', ['festivals', until('festival-card')]]],
+  '(tabs)/temples': [
+    [
+      '/temples',
+      ['temples', until('temple-list')],
+      ['temples/TempleSheet', (page) => page.getByTestId('temple-list').getByRole('button').first().click()],
+    ],
+  ],
+  'festival/[id]': [
+    ['/festival/ekadashi', ['ekadashi', until('why-this-date')]],
+    ['/festival/diwali', ['diwali', until('why-this-date')]],
+  ],
+  'eclipse/[id]': [['/eclipse/lunar-2025-09-07', ['eclipse', until('sutak')]]],
+  muhurat: [['/muhurat', ['dial', until('dial')]]],
+  'paath/[id]': [['/paath/bhagavad-gita', ['chapters', until('chapter-18')]]],
+  'reader/[id]': [
+    [
+      '/reader/hanuman-chalisa',
+      ['reader', tap('line-1')],
+      ['reader/CountingSheet', tap('count-bar')],
+      ['reader/ReaderActions', close, press('reader.textSize')],
+      ['translit', close, tap('script-switch')],
+    ],
+    ['/reader/bhagavad-gita', ['paath-translit', until('line-47')], ['paath', tap('script-switch')]],
+    [
+      '/reader/gayatri-mantra',
+      ['mantra', until('mala')],
+      ['reader/BlessingOverlay', (page) => forward(page), until('blessing')],
+    ],
+  ],
+  'sankalp/[id]/index': [
+    [
+      sankalp(''),
+      ['sankalp', until('history')],
+      ['sankalp/DeleteSankalp', tap('delete')],
+      ['sankalp/MalaSheet', close, tap('add-mala')],
+      [
+        'sankalp/UndoCount',
+        fault({ failure: 'invalid_field', only: ['postRecitations'] }),
+        (page) => page.getByRole('dialog').getByRole('textbox').fill('2'),
+        tap('add-count'),
+        (page) => page.getByRole('dialog').waitFor({ state: 'detached' }),
+        tap('undo'),
+      ],
+    ],
+    [
+      '/sadhana',
+      ['not-synced', until('not-synced')],
+      ['sadhana/NotSynced', press('sadhana.refused.discard')],
+    ],
+  ],
+  'sankalp/[id]/edit': [
+    [
+      sankalp('/edit'),
+      ['edit', until('save')],
+      ['sankalp/TimeSheet', tap('time-morning')],
+      ['sankalp/LeaveGuard', close, type('name', 'नया नाम'), press('common.back')],
+    ],
+  ],
+  'sankalp/new': [
+    [
+      '/sankalp/new',
+      ['form-errors', pick('sankalp.cadence.monthly'), tap('save')],
+      ['sankalp/TextField', tap('text-field')],
+    ],
+  ],
+  settings: [
+    [
+      '/settings',
+      ['settings', until('account-card')],
+      ['settings/LanguageCard', tap('content-language')],
+      ['date-city/CitySheet', close, tap('city-row')],
+      [
+        'account/SignOutButton',
+        close,
+        fault({ failure: 'network' }),
+        pick('settings.tradition.vaishnava'),
+        tap('sign-out'),
+      ],
+    ],
+  ],
+  'delete-account': [
+    [
+      '/delete-account',
+      ['delete-account', until('password')],
+      ['account/DeleteAccountScreen', type('password', 'a long password'), tap('submit')],
+    ],
+  ],
+};
+
+export const GUEST = {
+  'sign-in': [['/sign-in', ['sign-in-errors', tap('submit')], ['sign-up', pick('account.mode.signUp')]]],
+  'reset-password': [
+    ['/reset-password', ['reset-mail']],
+    [
+      '/reset-password?token=lapsed',
+      ['new-password', type('password', 'a long password'), tap('submit'), until('problem')],
+    ],
+  ],
+  '(tabs)/sadhana': [['/sadhana', ['sadhana-guest', until('invitation')]]],
+  about: [['/about', ['about']]],
+  '+not-found': [['/nowhere', ['not-found']]],
+};
+
+export const FIRST_LAUNCH = {
+  '(tabs)/index': [
+    [
+      '/',
+      ['onboarding-language'],
+      ['onboarding-city', press('common.continue')],
+      ['onboarding-list', press('onboarding.chooseCity'), until('city-row')],
+    ],
+  ],
+};
