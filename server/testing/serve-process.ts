@@ -30,11 +30,13 @@ export async function runPanchang(
   return { status, stdout, stderr };
 }
 
+/** On any free port, unless `options` names one. */
 export async function startServeProcess(
   dataFolder: string,
   environment?: Environment,
+  options: string[] = [],
 ): Promise<ServeProcess> {
-  const child = spawnPanchang(['serve', '--port', '0', '--data', dataFolder], environment);
+  const child = spawnPanchang(['serve', '--port', '0', '--data', dataFolder, ...options], environment);
   const exit = once(child, 'exit').then(([status]) => status as number | null);
   const complaint = text(child.stderr);
   const url = await new Promise<string>((resolve, reject) => {
