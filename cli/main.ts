@@ -5,6 +5,7 @@ import { addDayCommand } from './commands/day';
 import { addEclipsesCommand } from './commands/eclipses';
 import { addFestivalsCommand } from './commands/festivals';
 import { addGrahasCommand } from './commands/grahas';
+import { addNamesCommand } from './commands/names';
 import { addServeCommand } from './commands/serve';
 import { addTextsCommand } from './commands/texts';
 import { reportFailure } from './output';
@@ -18,6 +19,7 @@ addFestivalsCommand(program);
 addEclipsesCommand(program);
 addGrahasCommand(program);
 addTextsCommand(program);
+addNamesCommand(program);
 addServeCommand(program);
 addConsoleCommand(program);
 

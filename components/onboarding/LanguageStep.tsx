@@ -14,7 +14,7 @@ export function LanguageStep({ onDone }: { onDone: () => void }): ReactElement {
       footer={<Button kind="action" label={t('common.continue')} onPress={onDone} />}
     >
       <UiLanguageChoice />
-      <ContentLanguageChoice />
+      <ContentLanguageChoice brief />
     </Step>
   );
 }

@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Field';
+import { NameLanguage } from '@/components/ui/ScriptRuns';
 import { CONTENT_LANGUAGES } from '@/lib/state/names';
 import { changeSettings, useSettings } from '@/lib/state/settings';
+import { isUiLanguage } from '@/lib/wording/languages';
 
-export function ContentLanguageChoice(): ReactElement {
+/** `brief` keeps the other languages, and so the download of their fonts, behind a button. */
+export function ContentLanguageChoice({ brief = false }: { brief?: boolean }): ReactElement {
   const { t } = useTranslation();
   const current = useSettings((settings) => settings.contentLanguage);
+  const [all, setAll] = useState(!brief);
+  const shown = CONTENT_LANGUAGES.filter(({ code }) => all || code === current || isUiLanguage(code));
   return (
     <Labelled label={t('settings.contentLanguage')}>
       <View
@@ -17,15 +22,19 @@ export function ContentLanguageChoice(): ReactElement {
         aria-label={t('settings.contentLanguage')}
         className="flex-row flex-wrap gap-2"
       >
-        {CONTENT_LANGUAGES.map(({ code, name }) => (
-          <Chip
-            key={code}
-            label={name}
-            selected={code === current}
-            onPress={() => changeSettings({ contentLanguage: code })}
-          />
+        {shown.map(({ code, name }) => (
+          <NameLanguage key={code} value={code}>
+            <Chip
+              label={name}
+              selected={code === current}
+              onPress={() => changeSettings({ contentLanguage: code })}
+            />
+          </NameLanguage>
         ))}
       </View>
+      {!all && (
+        <Chip label={t('settings.moreLanguages')} className="mt-1 self-start" onPress={() => setAll(true)} />
+      )}
     </Labelled>
   );
 }

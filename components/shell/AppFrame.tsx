@@ -4,6 +4,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
 import { themes } from '@/assets/palette';
+import { NameLanguage } from '@/components/ui/ScriptRuns';
 import { Theme } from '@/components/ui/Theme';
 import { useSettings } from '@/lib/state/settings';
 import { i18n } from '@/lib/wording/i18n';
@@ -12,6 +13,7 @@ import { i18n } from '@/lib/wording/i18n';
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const appearance = useSettings((settings) => settings.appearance);
   const language = useSettings((settings) => settings.uiLanguage);
+  const contentLanguage = useSettings((settings) => settings.contentLanguage);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? system : appearance;
 
@@ -27,7 +29,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <I18nextProvider i18n={i18n}>
       <Theme scheme={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        {children}
+        <NameLanguage value={contentLanguage}>{children}</NameLanguage>
       </Theme>
     </I18nextProvider>
   );

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { Children, useContext, type ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies } from '@/assets/fonts';
 import type { ColorName } from '@/assets/palette';
+import { scriptIn } from '@/assets/scripts';
 import { browserTextScale } from './layout';
+import { NameLanguage, ScriptRuns } from './ScriptRuns';
 import { useColors } from './Theme';
 
 /** Devanagari marks reach 0.90 em above the baseline and 0.39 em below, hence the tall lines. */
@@ -38,12 +40,16 @@ export function Text({
   style,
   allowFontScaling = variant !== 'tab',
   maxFontSizeMultiplier,
+  children,
   ...rest
 }: TextProps): ReactElement {
   const colors = useColors();
   const type = VARIANTS[variant];
   const factor =
     scale * (allowFontScaling ? Math.min(browserTextScale, maxFontSizeMultiplier ?? Infinity) : 1);
+  const words = [children].flat().filter((child) => typeof child === 'string');
+  const script = scriptIn(words.join(''), useContext(NameLanguage));
+  const scriptSize = type.size * factor * (type.weight === 'regular' ? 1 : (script?.size ?? 1));
   return (
     <NativeText
       {...rest}
@@ -53,12 +59,28 @@ export function Text({
         {
           fontFamily: fontFamilies[weight ?? type.weight],
           fontSize: type.size * factor,
-          lineHeight: Math.round(type.line * factor),
+          lineHeight: Math.round(Math.max(type.line, type.size * (script?.line ?? 0)) * factor),
           color: color ?? colors[tone],
           ...(Platform.OS === 'ios' && { paddingTop: 2 }),
         },
         style,
       ]}
-    />
+    >
+      {script
+        ? Children.map(children, (child) =>
+            typeof child === 'string' ? (
+              // A font is loaded on mounting, so another font needs another key.
+              <ScriptRuns
+                key={Object.keys(script.font)[0]}
+                text={child}
+                script={script}
+                fontSize={scriptSize}
+              />
+            ) : (
+              child
+            ),
+          )
+        : children}
+    </NativeText>
   );
 }

@@ -1,5 +1,6 @@
 import { startClock } from './clock';
 import { startContent } from './content';
+import { startNames } from './names';
 import { loadReaderPreferences } from './reader-preferences';
 import { loadSettings } from './settings';
 import { startPractice } from './start-practice';
@@ -9,5 +10,6 @@ export async function startUp(): Promise<void> {
   startClock();
   startContent();
   await Promise.all([loadSettings(), loadReaderPreferences()]);
+  startNames();
   await startPractice();
 }

@@ -1,0 +1,61 @@
+import { NotoNaskhArabic_400Regular } from '@expo-google-fonts/noto-naskh-arabic/400Regular';
+import { NotoNastaliqUrdu_400Regular } from '@expo-google-fonts/noto-nastaliq-urdu/400Regular';
+import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
+import { NotoSansGujarati_400Regular } from '@expo-google-fonts/noto-sans-gujarati/400Regular';
+import { NotoSansGurmukhi_400Regular } from '@expo-google-fonts/noto-sans-gurmukhi/400Regular';
+import { NotoSansKannada_400Regular } from '@expo-google-fonts/noto-sans-kannada/400Regular';
+import { NotoSansMalayalam_400Regular } from '@expo-google-fonts/noto-sans-malayalam/400Regular';
+import { NotoSansMeeteiMayek_400Regular } from '@expo-google-fonts/noto-sans-meetei-mayek/400Regular';
+import { NotoSansOlChiki_400Regular } from '@expo-google-fonts/noto-sans-ol-chiki/400Regular';
+import { NotoSansOriya_400Regular } from '@expo-google-fonts/noto-sans-oriya/400Regular';
+import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400Regular';
+import { NotoSansTelugu_400Regular } from '@expo-google-fonts/noto-sans-telugu/400Regular';
+
+/** A script that the interface font lacks. Its font file is fetched when a text first needs it. */
+export interface Script {
+  /** Its Unicode block, as the inside of a character class. */
+  letters: string;
+  /** One font, by its family name. */
+  font: Record<string, number>;
+  /** Shrinks the headings of a wide script, whose long words cannot wrap. */
+  size?: number;
+  /** The least line height, in em. */
+  line?: number;
+  rightToLeft?: boolean;
+  /** Given where one language writes a shared script in its own style. */
+  language?: string;
+}
+
+const ARABIC = { letters: '\\u0600-\\u06FF\\u0750-\\u077F', rightToLeft: true };
+
+const SCRIPTS: Script[] = [
+  { letters: '\\u0980-\\u09FF', font: { NotoSansBengali_400Regular } },
+  { letters: '\\u0A00-\\u0A7F', font: { NotoSansGurmukhi_400Regular } },
+  { letters: '\\u0A80-\\u0AFF', font: { NotoSansGujarati_400Regular } },
+  { letters: '\\u0B00-\\u0B7F', font: { NotoSansOriya_400Regular } },
+  { letters: '\\u0B80-\\u0BFF', font: { NotoSansTamil_400Regular }, size: 0.82 },
+  { letters: '\\u0C00-\\u0C7F', font: { NotoSansTelugu_400Regular }, line: 1.7 },
+  { letters: '\\u0C80-\\u0CFF', font: { NotoSansKannada_400Regular }, line: 1.7 },
+  { letters: '\\u0D00-\\u0D7F', font: { NotoSansMalayalam_400Regular }, size: 0.85 },
+  { letters: '\\uABC0-\\uABFF', font: { NotoSansMeeteiMayek_400Regular } },
+  { letters: '\\u1C50-\\u1C7F', font: { NotoSansOlChiki_400Regular } },
+  { ...ARABIC, font: { NotoNaskhArabic_400Regular }, line: 1.7, language: 'sd' },
+  { ...ARABIC, font: { NotoNastaliqUrdu_400Regular }, line: 2.4 },
+];
+
+const ANY_SCRIPT = new RegExp(`[${SCRIPTS.map(({ letters }) => letters).join('')}]`);
+
+/** The first such script in a text. English and Hindi cost one search. */
+export function scriptIn(text: string, language: string): Script | undefined {
+  const letter = ANY_SCRIPT.exec(text)?.[0];
+  if (letter === undefined) return undefined;
+  return SCRIPTS.find(
+    (script) => (script.language ?? language) === language && new RegExp(`[${script.letters}]`).test(letter),
+  );
+}
+
+/** Cuts a text so that the odd pieces are the phrases in `script`, and the even ones what lies between. */
+export function splitByScript(text: string, { letters }: Script): string[] {
+  const word = `[${letters}][${letters}\\u200C\\u200D]*`;
+  return text.split(new RegExp(`(${word}(?:[\\s,·/-]+${word})*)`));
+}

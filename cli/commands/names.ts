@@ -1,0 +1,40 @@
+import type { Command } from 'commander';
+import type { NameTable } from '@/lib/wording/names';
+import { columns, type Format, jsonOption, type OutputOptions, printResults } from '../output';
+
+type NamesRow = { language: string } & Required<NameTable>;
+
+const namesFormat: Format<NamesRow> = {
+  json: (row) => row,
+  text: ({ language, ...table }) => {
+    const rows = Object.entries(table).map(([kind, names]) => [
+      kind,
+      typeof names === 'string' ? names : Object.values(names).join(', '),
+    ]);
+    return `${language}\n${columns(rows)}`;
+  },
+};
+
+export function addNamesCommand(program: Command): void {
+  program
+    .command('names')
+    .description('print the calendar and festival names of each content language')
+    .argument('[languages...]', 'codes such as ta (default: all)')
+    .addOption(jsonOption())
+    .addHelpText('after', '\nExample:\n  panchang names ta ml')
+    .action(async (typed: string[], options: OutputOptions) => {
+      const { CONTENT_LANGUAGES, loadNameTable } = await import('@/content/names');
+      const { namesOf } = await import('@/lib/wording/names');
+      const { readFestivals } = await import('../festival-rows');
+      const festivals = readFestivals({}).all;
+      const codes = CONTENT_LANGUAGES.map(({ code }) => code);
+      const rowOf = async (language: string): Promise<NamesRow> => {
+        const table = codes.includes(language) ? await loadNameTable(language) : undefined;
+        if (!table) throw new Error(`no language has the code "${language}": try ${codes.join(', ')}`);
+        const names = namesOf(table, language);
+        const festival = Object.fromEntries(festivals.map(({ id, name }) => [id, names.festival(id, name)]));
+        return { language, ...table, festival };
+      };
+      printResults(await Promise.all((typed.length > 0 ? typed : codes).map(rowOf)), options, namesFormat);
+    });
+}

@@ -1,0 +1,55 @@
+import { describe, expect, test } from 'vitest';
+import rules from '../festivals/rules.json';
+import { BUNDLED_NAMES, CONTENT_LANGUAGES, loadNameTable } from '.';
+
+const SCRIPTS = {
+  Latin: 'en',
+  Devanagari: 'hi mr sa ne kok mai doi brx',
+  Bengali: 'bn as',
+  Gujarati: 'gu',
+  Gurmukhi: 'pa',
+  Oriya: 'or',
+  Tamil: 'ta',
+  Telugu: 'te',
+  Kannada: 'kn',
+  Malayalam: 'ml',
+  Meetei_Mayek: 'mni',
+  Ol_Chiki: 'sat',
+  Arabic: 'ur ks sd',
+};
+const LENGTHS = { tithi: 16, nakshatra: 27, yoga: 27, karana: 11, vara: 7, masa: 12 };
+
+test('English and the 22 scheduled languages are offered', () => {
+  expect(CONTENT_LANGUAGES.map(({ code }) => code).sort()).toEqual(
+    Object.values(SCRIPTS).join(' ').split(' ').sort(),
+  );
+});
+
+test('an unknown language has no table', async () => {
+  expect(await loadNameTable('fr')).toBeUndefined();
+});
+
+describe.each(CONTENT_LANGUAGES)('$code', ({ code, name }) => {
+  test('names everything', async () => {
+    const table = (await loadNameTable(code))!;
+    for (const [kind, length] of Object.entries(LENGTHS))
+      expect(table).toHaveProperty(`${kind}.length`, length);
+    expect(table.adhika).toContain('{masa}');
+    expect(Object.keys(table.paksha).sort()).toEqual(['krishna', 'shukla']);
+    expect(Object.keys(table.muhurat).sort()).toEqual(Object.keys(BUNDLED_NAMES.en.muhurat).sort());
+    if (code in BUNDLED_NAMES) return;
+    expect(Object.keys(table.festival ?? {}).sort()).toEqual(rules.map(({ id }) => id).sort());
+  });
+
+  test('is written in its own script', async () => {
+    const [script] = Object.entries(SCRIPTS).find(([, codes]) => codes.split(' ').includes(code))!;
+    const inScript = new RegExp(`^[\\p{scx=${script}}\\p{sc=Common}\\p{sc=Inherited}]+$`, 'u');
+    const { adhika, ...lists } = (await loadNameTable(code))!;
+    const names = [
+      name,
+      adhika.replace('{masa}', ''),
+      ...Object.values(lists).flatMap((list) => Object.values(list)),
+    ];
+    expect(names.filter((each) => !inScript.test(each))).toEqual([]);
+  });
+});
