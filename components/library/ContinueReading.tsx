@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +15,7 @@ const MOST_ROWS = 2;
 export function ContinueReading({ entries }: { entries: readonly CatalogueEntry[] }): ReactElement | null {
   const { t } = useTranslation();
   const { own } = useLocalizer();
-  const rows = useReadingPositions().flatMap((position) => {
+  const rows = useReadingPositions(useIsFocused()).flatMap((position) => {
     const entry = entries.find(({ id }) => id === position.textId);
     const partWay =
       entry &&

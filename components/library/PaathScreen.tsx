@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -6,7 +7,7 @@ import { Page } from '@/components/ui/Page';
 import { Rows } from '@/components/ui/Rows';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { CatalogueEntry } from '@/lib/library';
-import { saveReadingPosition, useReadingPosition } from '@/lib/state/reading-positions';
+import { saveReadingPosition, useReadingPositions } from '@/lib/state/reading-positions';
 import { useLocalizer } from '@/lib/state/wording';
 import { openReader } from './open-text';
 import { ResumeRow } from './ResumeRow';
@@ -15,7 +16,7 @@ import { WithText } from './WithText';
 
 function Resume({ entry }: { entry: CatalogueEntry }): ReactElement | null {
   const { t } = useTranslation();
-  const position = useReadingPosition(entry.id);
+  const position = useReadingPositions(useIsFocused()).find(({ textId }) => textId === entry.id) ?? null;
   return (
     position && (
       <Card flush>

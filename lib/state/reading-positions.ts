@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { queueEdit } from '@/lib/client/outbox';
 import type { ReadingPosition } from '@/lib/contract';
 import { stampAfter } from '@/lib/sankalp';
@@ -18,9 +18,12 @@ export function useReadingPosition(textId: string | null): ReadingPosition | nul
   return usePractice((state) => positionIn(state.positions, textId));
 }
 
-/** The latest first. */
-export function useReadingPositions(): ReadingPosition[] {
-  const positions = usePractice((state) => state.positions);
+const savedPositions = (): ReadingPosition[] => usePractice.getState().positions;
+const ignoreChanges = () => (): void => undefined;
+
+/** The latest first. A screen that lies under the Reader passes false, or it would render on every Forward. */
+export function useReadingPositions(following: boolean): ReadingPosition[] {
+  const positions = useSyncExternalStore(following ? usePractice.subscribe : ignoreChanges, savedPositions);
   return useMemo(
     () => [...positions].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
     [positions],
