@@ -11,6 +11,10 @@ export function monthAfter(month: CivilDate): CivilDate {
   return monthStart(addDays(month, 31));
 }
 
+export function monthEnd(month: CivilDate): CivilDate {
+  return addDays(monthAfter(month), -1);
+}
+
 export function monthBefore(month: CivilDate): CivilDate {
   return monthStart(addDays(month, -1));
 }
