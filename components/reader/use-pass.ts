@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   lineToSave,
   moveTo,
@@ -11,6 +11,7 @@ import {
   type Step,
 } from '@/lib/library';
 import { useChapter, type ChapterLoad } from '@/lib/state/library';
+import { sendSoon } from '@/lib/state/practice';
 import { saveReadingPosition, useReadingPosition } from '@/lib/state/reading-positions';
 import { newPassId } from '@/lib/state/recitations';
 
@@ -35,6 +36,7 @@ export function usePass(entry: CatalogueEntry): Reading {
   // Until the first move, a place that arrives from another device is followed.
   const saved = useReadingPosition(moved ? null : entry.id);
   const [firstId] = useState(newPassId);
+  useEffect(() => sendSoon, []);
 
   const chapters = useMemo(() => entry.chapters.map(({ number }) => number), [entry]);
   const start =

@@ -35,6 +35,8 @@ function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }
 
+const kept = <Item>(before: Item[], after: Item[]): Item[] => (sameItems(before, after) ? before : after);
+
 function current<Kind extends DocumentKind>(snapshot: Snapshot, kind: Kind): Documents[Kind][] {
   return winners(kind, [...snapshot.copies(kind), ...editsOf(snapshot, kind).map((edit) => edit.value)]);
 }
@@ -43,9 +45,14 @@ function current<Kind extends DocumentKind>(snapshot: Snapshot, kind: Kind): Doc
 export function createViewer(): (snapshot: Snapshot) => PracticeView {
   let view = EMPTY_VIEW;
   let countSources: unknown[] = [];
+  let queue: Snapshot['countItems'] | null = null;
 
   return (snapshot) => {
-    const kept = <Item>(before: Item[], after: Item[]): Item[] => (sameItems(before, after) ? before : after);
+    const positions = kept(view.positions, current(snapshot, 'position'));
+    // Only a move in the Reader, or no change at all, leaves the very same list.
+    if (snapshot.countItems === queue && view.refused.length === 0) return (view = { ...view, positions });
+    queue = snapshot.countItems;
+
     const sources = [snapshot.ledger.counts, ...snapshot.countItems.map((item) => item.value)];
     const sankalps = current(snapshot, 'sankalp')
       .filter((sankalp) => sankalp.deletedAt === null)
@@ -59,7 +66,7 @@ export function createViewer(): (snapshot: Snapshot) => PracticeView {
         ? view.counts
         : withItems(snapshot.ledger.counts, snapshot.countItems),
       profile: current(snapshot, 'profile')[0] ?? null,
-      positions: kept(view.positions, current(snapshot, 'position')),
+      positions,
       festivalReminders: kept(view.festivalReminders, current(snapshot, 'festivalReminder')),
       unsent: snapshot.countItems.length + editedDocuments.size,
       refused: kept(view.refused, refusedItems(snapshot)),

@@ -28,8 +28,11 @@ export interface Snapshot {
 const NO_ENTRIES = {};
 const NO_COPIES: readonly never[] = [];
 
-/** `values` holds what `decode` gave for each name. A damaged value that sync can restore reads as empty. */
-export function snapshotOf(values: ReadonlyMap<string, { value: unknown }>): Snapshot {
+/** What `decode` gave for each name. */
+type Values = ReadonlyMap<string, { value: unknown }>;
+
+/** A damaged value that sync can restore reads as empty. */
+export function snapshotOf(values: Values): Snapshot {
   const read = <Value>(name: string, empty: Value): Value =>
     (values.get(name)?.value as Value | undefined) ?? empty;
   const ledger = read('ledger', EMPTY_LEDGER);
@@ -54,6 +57,15 @@ export function snapshotOf(values: ReadonlyMap<string, { value: unknown }>): Sna
     else snapshot.edits.push({ name, kind, value } as Edit);
   }
   return snapshot;
+}
+
+/** The same as `snapshotOf` when only the reading positions `moved` have changed, however long the queue is. */
+export function withPositionsMoved(snapshot: Snapshot, values: Values, moved: readonly string[]): Snapshot {
+  const edits = snapshot.edits.filter(({ name }) => !moved.includes(name));
+  for (const name of moved) {
+    if (values.has(name)) edits.push({ name, kind: 'position', value: values.get(name)?.value } as Edit);
+  }
+  return { ...snapshot, edits, has: (name) => values.has(name) };
 }
 
 export function editsOf<Kind extends DocumentKind>(snapshot: Snapshot, kind: Kind): Edit<Kind>[] {

@@ -43,6 +43,18 @@ test('quick taps share one request', async () => {
   expect(tries).toEqual([{ seconds: 1.5, pull: false }]);
 });
 
+test('steady reading costs three requests a minute, and a prompt change does not wait for it', async () => {
+  const { loop, tries } = loopThatFails(0);
+  for (let line = 0; line < 32; line++) {
+    loop.soon('unhurried');
+    await vi.advanceTimersByTimeAsync(2000);
+  }
+  loop.soon();
+  loop.soon('unhurried');
+  await vi.runAllTimersAsync();
+  expect(tries.map(({ seconds }) => seconds)).toEqual([20, 40, 60, 65.5]);
+});
+
 test('a tap does not cut a backoff short, but reconnecting does', async () => {
   const { loop, tries } = loopThatFails(9);
   await loop.now({ pull: false });

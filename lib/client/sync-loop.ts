@@ -1,15 +1,18 @@
 /** `waiting`: the last try failed, and another is due. */
 export type SyncPhase = 'idle' | 'syncing' | 'waiting';
 
+/** `unhurried` is for what comes in a steady stream: a line read, a bead told. */
+export type Pace = 'prompt' | 'unhurried';
+
 export interface SyncLoop {
   /** Syncs now, cutting any wait short. Resolves once a try that began after this call has ended. */
   now(options: { pull: boolean }): Promise<void>;
-  /** Sends shortly, so that quick taps share a request. It never shortens a backoff. */
-  soon(): void;
+  /** Sends after a wait, so that taps share a request. It never shortens a backoff. */
+  soon(pace?: Pace): void;
   stop(): void;
 }
 
-const GATHER_MS = 1500;
+const GATHER_MS: Record<Pace, number> = { prompt: 1500, unhurried: 20_000 };
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
@@ -24,6 +27,7 @@ export function createSyncLoop(
   onPhase: (phase: SyncPhase) => void,
 ): SyncLoop {
   let timer: ReturnType<typeof setTimeout> | null = null;
+  let unhurried = false;
   let running: Promise<void> = Promise.resolve();
   let queued = false;
   let pullWanted = false;
@@ -32,6 +36,7 @@ export function createSyncLoop(
 
   function setTimer(delay: number | null): void {
     if (timer !== null) clearTimeout(timer);
+    unhurried = false;
     timer = delay === null || stopped ? null : setTimeout(() => void now({ pull: false }), delay);
   }
 
@@ -61,8 +66,10 @@ export function createSyncLoop(
 
   return {
     now,
-    soon() {
-      if (timer === null) setTimer(GATHER_MS);
+    soon(pace = 'prompt') {
+      if (timer !== null && !(unhurried && pace === 'prompt')) return;
+      setTimer(GATHER_MS[pace]);
+      unhurried = pace === 'unhurried';
     },
     stop() {
       stopped = true;

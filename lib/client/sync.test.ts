@@ -177,6 +177,19 @@ test("one user's queue is neither shown to another nor sent under their token", 
   expect([app.state.unsent, app.total(sankalp)]).toEqual([2, 1]);
 });
 
+test('a move in the Reader is saved at once, replaces the one before and rebuilds nothing else', async () => {
+  await app.recite(sankalp);
+  const { countItems } = app.client.store().snapshot();
+  for (const lineIndex of [1, 2, 3]) {
+    const updatedAt = new Date(NOW + lineIndex).toISOString();
+    await queueEdit(app.client.store(), 'position', { textId: 'gita', chapter: 1, lineIndex, updatedAt });
+    expect([app.state.positions, keysWith(':out:position').length]).toMatchObject([[{ lineIndex }], 1]);
+  }
+  expect(app.client.store().snapshot().countItems).toBe(countItems);
+  await app.sync();
+  expect((await secondDevice()).state.positions).toMatchObject([{ lineIndex: 3 }]);
+});
+
 test('two tabs that count at once overwrite nothing', async () => {
   const tabs = [app, await launch(phone)];
   await Promise.all(

@@ -1,8 +1,8 @@
 import { takingTurns } from './in-turn';
 import type { Ports } from './ports';
 import { safeWrite, StorageFull } from './safe-write';
-import { snapshotOf, type Snapshot } from './snapshot';
-import { decode, keyPrefix, ownerPrefix } from './stored-format';
+import { snapshotOf, withPositionsMoved, type Snapshot } from './snapshot';
+import { decode, keyPrefix, outboxKind, ownerPrefix } from './stored-format';
 
 /** Values are set in their order, and only then are names removed: a kill can fall between any two. */
 export interface Writes {
@@ -79,13 +79,13 @@ export function createUserStore(
     }
   }
 
-  async function publishing(task: () => Promise<void>): Promise<void> {
+  async function publishing(task: () => Promise<void>, next = () => snapshotOf(values)): Promise<void> {
     try {
       await task();
     } finally {
       if (changed) {
         changed = false;
-        snapshot = snapshotOf(values);
+        snapshot = next();
         onChange();
       }
     }
@@ -98,7 +98,13 @@ export function createUserStore(
     add: (plan) =>
       inTurn(async () => {
         const before = snapshot;
-        await publishing(() => write(plan(before)));
+        const writes = plan(before);
+        const names = [...Object.keys(writes.set ?? {}), ...(writes.remove ?? [])];
+        const onlyMoves = names.every((name) => outboxKind(name) === 'position');
+        await publishing(
+          () => write(writes),
+          onlyMoves ? () => withPositionsMoved(before, values, names) : undefined,
+        );
         return { before, after: snapshot };
       }),
     update: (plan) => tabs.exclusive(() => inTurn(() => publishing(() => update(plan)))),

@@ -8,6 +8,7 @@ import {
   type ClientState,
 } from '@/lib/client/client';
 import { StorageFull } from '@/lib/client/safe-write';
+import type { Pace } from '@/lib/client/sync-loop';
 import type { UserStore } from '@/lib/client/user-store';
 import type { ErrorCode } from '@/lib/contract';
 import { ports } from './runtime';
@@ -57,13 +58,18 @@ export async function attempt<Result>(action: () => Promise<Result>): Promise<Re
 }
 
 /** Saves on the device, then sends in the background. */
-export function saving(write: (store: UserStore) => Promise<unknown>): Promise<Outcome> {
+export function saving(write: (store: UserStore) => Promise<unknown>, pace?: Pace): Promise<Outcome> {
   return attempt(async () => {
     const { client } = practice();
     await write(client.store());
-    client.session()?.soon();
+    client.session()?.soon(pace);
     return { ok: true } as const;
   });
+}
+
+/** Hurries what is waiting to be sent, as on leaving the Reader. */
+export function sendSoon(): void {
+  practice().client.session()?.soon();
 }
 
 /** Waits for what is queued to be sent, but not for a slow backend. */

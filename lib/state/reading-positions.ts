@@ -36,5 +36,8 @@ let lastMove = '';
 export function saveReadingPosition(textId: string, chapter: number, lineIndex: number): Promise<Outcome> {
   const saved = readingPosition(textId)?.updatedAt ?? '';
   const updatedAt = (lastMove = stampAfter(saved > lastMove ? saved : lastMove, ports().clock.now()));
-  return saving((store) => queueEdit(store, 'position', { textId, chapter, lineIndex, updatedAt }));
+  return saving(
+    (store) => queueEdit(store, 'position', { textId, chapter, lineIndex, updatedAt }),
+    'unhurried',
+  );
 }

@@ -14,12 +14,15 @@ import {
   type Target,
   type TargetChoice,
 } from '@/lib/sankalp';
-import { failed, saving, usePractice, type Failed, type Outcome } from './practice';
+import { failed, saving, sendSoon, usePractice, type Failed, type Outcome } from './practice';
 import { practiceCalendar } from './practice-calendar';
 import { ports } from './runtime';
 import { NO_COUNTS } from './sankalps';
 
 export const MAX_MALA_COUNT = LIMITS.recitationCount;
+
+/** A goal this large is japa, whose beads come seconds apart and can share requests. */
+const SMALLEST_MALA = 27;
 
 export interface Blessing {
   progress: Progress;
@@ -67,8 +70,10 @@ async function count(
   let blessed = false;
   const outcome = await saving(
     async (store) => (blessed = await queueRecitation(store, sankalp, recitation)),
+    amount === 1 && session.count >= SMALLEST_MALA ? 'unhurried' : 'prompt',
   );
   if (!outcome.ok) return outcome;
+  if (blessed) sendSoon();
 
   useMade.setState(({ made }) => ({
     made: [...made.slice(-UNDO_DEPTH), { textId: sankalp.textId, recitation }],
