@@ -36,3 +36,50 @@ test('an Urdu name leaves the layout left to right', async ({ page }) => {
   await expect(tithi).toContainText(/\p{sc=Arabic}/u);
   await expect(tithi).toHaveCSS('direction', 'ltr');
 });
+
+test('the first screen waits for a slow table and font', async ({ page }) => {
+  let askedAt;
+  await page.route(/\/ta-\w+\.js$|NotoSansTamil/, async (route) => {
+    askedAt ??= Date.now();
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    await route.continue();
+  });
+  let first;
+  await page.exposeFunction('sawHero', (html) => void (first ??= { html, waited: Date.now() - askedAt }));
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      const hero = document.querySelector('[data-testid=hero]');
+      if (hero) window.sawHero(hero.innerHTML);
+    }).observe(document, { childList: true, subtree: true }),
+  );
+  await openApp(page, '/', { contentLanguage: 'ta' });
+  await expect.poll(() => first).toBeDefined();
+  const { html, waited } = first;
+  test.skip(waited > 1400, 'This machine is so busy that the app was right to stop waiting');
+  expect(html).toMatch(/NotoSansTamil[^>]*>பௌர்ணமி/);
+});
+
+test('a stalled table does not hold the app back, and is used when it comes', async ({ page }) => {
+  const stalled = new Promise((resolve) => page.route(TAMIL_TABLE, resolve));
+  await openApp(page, '/', { contentLanguage: 'ta' });
+  await expect(page.getByTestId('hero')).toContainText('Purnima');
+  await (await stalled).continue();
+  await expect(page.getByTestId('hero')).toContainText('பௌர்ணமி');
+});
+
+test('a festival card names its Ekadashi, Sankranti and rashi in the content language', async ({ page }) => {
+  await openApp(page, '/festivals', { now: '2025-08-17T09:00:00+05:30', contentLanguage: 'ta' });
+  await expect(page.getByText('சிம்ம சங்கராந்தி')).toBeVisible();
+  await expect(page.getByText('The Sun enters சிம்மம்')).toBeVisible();
+  await expect(page.getByText('அஜா ஏகாதசி')).toBeVisible();
+});
+
+test('wrapped Nastaliq pills on the hero stand apart', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await openApp(page, '/', { now: '2025-10-20T09:00:00+05:30', contentLanguage: 'ur' });
+  const pills = page.getByTestId('festival-pill').locator('> div');
+  await expect(pills.nth(1)).toBeVisible();
+  const [first, ...others] = await Promise.all((await pills.all()).map((pill) => pill.boundingBox()));
+  const secondRow = others.find(({ y }) => y > first.y + first.height / 2);
+  expect(secondRow.y - (first.y + first.height)).toBeGreaterThanOrEqual(4);
+});

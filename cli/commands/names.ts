@@ -27,13 +27,17 @@ export function addNamesCommand(program: Command): void {
       const { namesOf } = await import('@/lib/wording/names');
       const { readFestivals } = await import('../festival-rows');
       const festivals = readFestivals({}).all;
+      const ownNames = festivals.flatMap(({ id, ownNames: named }) =>
+        Object.values(typeof named === 'string' ? {} : (named ?? {})).map((name) => [id, name] as const),
+      );
       const codes = CONTENT_LANGUAGES.map(({ code }) => code);
       const rowOf = async (language: string): Promise<NamesRow> => {
         const table = codes.includes(language) ? await loadNameTable(language) : undefined;
         if (!table) throw new Error(`no language has the code "${language}": try ${codes.join(', ')}`);
         const names = namesOf(table, language);
         const festival = Object.fromEntries(festivals.map(({ id, name }) => [id, names.festival(id, name)]));
-        return { language, ...table, festival };
+        const ownName = Object.fromEntries(ownNames.map(([id, name]) => [name.en, names.festival(id, name)]));
+        return { language, ...table, festival, ownName };
       };
       printResults(await Promise.all((typed.length > 0 ? typed : codes).map(rowOf)), options, namesFormat);
     });

@@ -26,7 +26,7 @@ function HeroPill({
     <Touchable
       testID="festival-pill"
       onPress={() => openFestival(occurrence)}
-      className="max-w-full justify-center"
+      className="max-w-full justify-center py-1"
     >
       <View
         className="flex-row items-center gap-1.5 rounded-3xl px-3 py-1.5"

@@ -22,7 +22,7 @@ export function WhyThisDate({ observance }: { observance: ObservanceDetail }): R
   const anchorName = useAnchorName(observance.festival);
   const { occurrence, dateInIndia } = observance;
   const { basis, date, decidingWindow } = occurrence;
-  const limb = limbName(t, names, basis);
+  const limb = limbName(names, basis);
   const { sunrise, sunset } = daylight(city, date);
 
   return (

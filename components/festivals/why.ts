@@ -9,6 +9,7 @@ import {
   WEEKDAYS,
   type WindowChoice,
 } from '@/lib/festivals';
+import { RASHIS } from '@/lib/sky';
 import { addDays } from '@/lib/time';
 import type { DateWording } from '@/lib/wording/dates';
 import type { Names } from '@/lib/wording/names';
@@ -33,7 +34,7 @@ function ruleSentence(
   { t, names, dates, anchorName }: Words,
   { festival: { rule }, occurrence }: Observance,
 ): string {
-  const limb = limbName(t, names, occurrence.basis);
+  const limb = limbName(names, occurrence.basis);
   if (rule.type === 'relative') {
     return t('festivals.why.relative', {
       name: anchorName,
@@ -55,9 +56,9 @@ function ruleSentence(
     : t('festivals.why.sunrise', { limb });
 }
 
-function solarMonthSentence(t: TFunction, { rule }: Festival): string | null {
+function solarMonthSentence({ t, names }: Words, { rule }: Festival): string | null {
   const sunIn = (rule.type === 'tithi' || rule.type === 'nakshatra') && rule.sunIn;
-  return sunIn ? t('festivals.why.inSolarMonth', { rashi: t(`sky.rashis.${sunIn}`) }) : null;
+  return sunIn ? t('festivals.why.inSolarMonth', { rashi: names.rashi(numberOf(RASHIS, sunIn)) }) : null;
 }
 
 function reasonSentence({ t, names }: Words, rule: Rule, reason: Reason): string | null {
@@ -83,7 +84,7 @@ export function explainDate(words: Words, observance: Observance): string {
   const { festival, occurrence } = observance;
   return [
     ruleSentence(words, observance),
-    solarMonthSentence(words.t, festival),
+    solarMonthSentence(words, festival),
     occurrence.reason && reasonSentence(words, festival.rule, occurrence.reason),
   ]
     .filter(Boolean)

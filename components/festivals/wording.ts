@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { LocalEclipse } from '@/lib/eclipses';
 import type { Basis, Festival, Observance } from '@/lib/festivals';
 import { masaIn, pakshaOf } from '@/lib/panchang';
-import { RASHIS } from '@/lib/sky';
 import { useFestivals } from '@/lib/state/festivals';
 import { useNames } from '@/lib/state/names';
 import { useMonthSystem } from '@/lib/state/settings';
@@ -13,13 +12,9 @@ export function nameIn(names: Names, { festival, occurrence }: Observance): stri
   return names.festival(festival.id, occurrence.ownName ?? festival.name);
 }
 
-export function rashiName(t: TFunction, rashi: number): string {
-  return t(`sky.rashis.${RASHIS[rashi - 1]!}`);
-}
-
 /** The tithi, nakshatra or sign that an observance hangs on. */
-export function limbName(t: TFunction, names: Names, basis: Basis): string {
-  if (basis.type === 'ingress') return rashiName(t, basis.rashi);
+export function limbName(names: Names, basis: Basis): string {
+  if (basis.type === 'ingress') return names.rashi(basis.rashi);
   return basis.type === 'tithi' ? names.tithi(basis.tithi) : names.nakshatra(basis.nakshatra);
 }
 
@@ -38,7 +33,7 @@ export function useBasisLine({ festival, occurrence: { basis } }: Observance): s
   const system = useMonthSystem();
   const name = useAnchorName(festival);
   const { rule } = festival;
-  const limb = limbName(t, names, basis);
+  const limb = limbName(names, basis);
 
   if (rule.type === 'relative') {
     if (rule.days === 0) return t('festivals.basis.with', { name });
@@ -46,7 +41,7 @@ export function useBasisLine({ festival, occurrence: { basis } }: Observance): s
   }
   if (basis.type === 'ingress') return t('festivals.basis.ingress', { rashi: limb });
   if (basis.type === 'nakshatra')
-    return t('festivals.basis.nakshatra', { nakshatra: limb, rashi: rashiName(t, basis.rashi) });
+    return t('festivals.basis.nakshatra', { nakshatra: limb, rashi: names.rashi(basis.rashi) });
   const masa = names.masa(masaIn(system, basis), basis.adhika);
   // A rule that moves to a weekday is not kept on its tithi.
   if (rule.type === 'tithi' && rule.move?.for === 'weekday') {

@@ -13,7 +13,7 @@ function Entry({ mark, name, value }: { mark: ReactNode; name: string; value: st
   return (
     <View className="flex-row items-center gap-2">
       <View className="w-4 items-center">{mark}</View>
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="caption" color={stage.quiet} className="max-w-full">
           {name}
         </Text>

@@ -6,6 +6,7 @@ import { iconFont } from '@/components/ui/Icon';
 import { noteGoodStart, reportError } from '@/lib/state/recovery';
 import { startUp } from '@/lib/state/start-up';
 import { prefetchTemples } from '@/lib/state/temples';
+import { awaitNames } from './await-names';
 
 /** A start that lasts this long was a good one. */
 const SETTLED_MS = 3000;
@@ -17,7 +18,7 @@ export function useStartUp(): boolean {
   useEffect(() => {
     // The system's fonts are better than no panchang.
     const fonts = loadFonts({ ...interfaceFonts, ...iconFont }).catch(reportError);
-    Promise.all([startUp(), fonts]).then(
+    Promise.all([startUp().then(awaitNames), fonts]).then(
       () => setOutcome('ready'),
       (error: unknown) => setOutcome({ error }),
     );

@@ -17,7 +17,10 @@ const SCRIPTS = {
   Ol_Chiki: 'sat',
   Arabic: 'ur ks sd',
 };
-const LENGTHS = { tithi: 16, nakshatra: 27, yoga: 27, karana: 11, vara: 7, masa: 12 };
+const LENGTHS = { tithi: 16, nakshatra: 27, yoga: 27, karana: 11, vara: 7, masa: 12, rashi: 12 };
+const OWN_NAMES = rules.flatMap(({ ownNames }) =>
+  typeof ownNames === 'object' ? Object.values(ownNames).map(({ en }) => en) : [],
+);
 
 test('English and the 22 scheduled languages are offered', () => {
   expect(CONTENT_LANGUAGES.map(({ code }) => code).sort()).toEqual(
@@ -39,6 +42,14 @@ describe.each(CONTENT_LANGUAGES)('$code', ({ code, name }) => {
     expect(Object.keys(table.muhurat).sort()).toEqual(Object.keys(BUNDLED_NAMES.en.muhurat).sort());
     if (code in BUNDLED_NAMES) return;
     expect(Object.keys(table.festival ?? {}).sort()).toEqual(rules.map(({ id }) => id).sort());
+  });
+
+  test.skipIf(code in BUNDLED_NAMES)('tells every Ekadashi and Sankranti apart', async () => {
+    const { ownName = {}, festival = {} } = (await loadNameTable(code))!;
+    expect(Object.keys(ownName)).toEqual(OWN_NAMES);
+    expect(new Set(Object.values(ownName)).size).toBe(OWN_NAMES.length);
+    for (const row of rules.filter((each) => each.name.en in ownName))
+      expect(ownName[row.name.en]).toBe(festival[row.id]);
   });
 
   test('is written in its own script', async () => {

@@ -8,7 +8,8 @@ export { CONTENT_LANGUAGES } from '@/content/names';
 
 const useTables = create<Partial<Record<string, NameTable>>>(() => BUNDLED_NAMES);
 
-async function loadTable(language: string): Promise<void> {
+/** Never rejects. */
+export async function loadNames(language: string): Promise<void> {
   if (useTables.getState()[language]) return;
   // On the web this is a download. If it fails, names stay in English and the next change of settings retries.
   const table = await loadNameTable(language).catch(() => undefined);
@@ -17,11 +18,11 @@ async function loadTable(language: string): Promise<void> {
 
 let stopFollowing: (() => void) | undefined;
 
-/** Loads the content language's table, now and whenever it changes. Nothing waits for it. */
+/** Loads the content language's table, now and whenever it changes. */
 export function startNames(): void {
   stopFollowing?.();
-  stopFollowing = useSettings.subscribe(({ contentLanguage }) => void loadTable(contentLanguage));
-  void loadTable(useSettings.getState().contentLanguage);
+  stopFollowing = useSettings.subscribe(({ contentLanguage }) => void loadNames(contentLanguage));
+  void loadNames(useSettings.getState().contentLanguage);
 }
 
 /** The content language, or English until its table is here. */

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { uiLanguageSchema } from '@/lib/contract/account';
 import { STRINGS, UI_LANGUAGES } from './languages';
 
 const entriesOf = (strings, path = '') =>
@@ -20,6 +21,10 @@ const source = ['app', 'components', 'lib', 'server']
 
 test.each(UI_LANGUAGES)('%s has the same keys as English', (language) => {
   expect(keysOf(language)).toEqual(keysOf('en'));
+});
+
+test('the API accepts exactly the interface languages', () => {
+  expect(uiLanguageSchema.options).toEqual(UI_LANGUAGES);
 });
 
 test('every string is used: by its key, by a template that covers it, or as a property', () => {

@@ -16,12 +16,16 @@ export interface NameTable {
   /** An added month, with `{masa}` where its name goes. */
   adhika: string;
   paksha: { shukla: string; krishna: string };
+  /** Mesha first. */
+  rashi: string[];
   muhurat: Record<string, string>;
   /** By festival id. English and Hindi names are in the festival's own row. */
   festival?: Record<string, string>;
+  /** Each Ekadashi and Sankranti, by its English name. Whole names, since a word can change in a compound. */
+  ownName?: Record<string, string>;
 }
 
-/** Calendar names in one language. Limbs and months count from 1, and vara from 0 for Sunday. */
+/** Calendar names in one language. Limbs, months and rashis count from 1, and vara from 0 for Sunday. */
 export interface Names {
   tithi(tithi: number): string;
   nakshatra(nakshatra: number): string;
@@ -31,8 +35,9 @@ export interface Names {
   vara(weekday: number): string;
   masa(masa: number, adhika?: boolean): string;
   paksha(paksha: Paksha): string;
+  rashi(rashi: number): string;
   muhurat(id: string): string;
-  /** The row's own name in this language if it has one, else the table's, else English. */
+  /** `name` is the festival's, or one occurrence's own. Its own translation wins over the table; English is last. */
   festival(id: string, name: Localized): string;
 }
 
@@ -46,7 +51,9 @@ export function namesOf(table: NameTable, language: string): Names {
     vara: (weekday) => nth(table.vara, weekday + 1),
     masa: (masa, adhika) => (adhika ? table.adhika : '{masa}').replace('{masa}', nth(table.masa, masa)),
     paksha: (paksha) => table.paksha[paksha],
+    rashi: (rashi) => nth(table.rashi, rashi),
     muhurat: (id) => table.muhurat[id] ?? id,
-    festival: (id, name) => translationOf(name, language) ?? table.festival?.[id] ?? name.en,
+    festival: (id, name) =>
+      translationOf(name, language) ?? table.ownName?.[name.en] ?? table.festival?.[id] ?? name.en,
   };
 }
