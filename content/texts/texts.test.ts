@@ -1,10 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { translitOf } from '@/lib/library';
+import { transliterate, translitOf } from '@/lib/library';
 
 import { catalogue, loadChapter } from '.';
 
 const rowCount = (text: string): number => text.split('\n').length;
+
+const lettersOf = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
+
+/** A 320 px screen fits about 30 letters at the usual size; this leaves room for larger text. */
+const TOO_LONG_FOR_A_ROW = /[a-z]{25,}/i;
 
 describe('the shipped library', () => {
   it.each(catalogue)('loads $id whole, with a plain transliteration row for row', async (text) => {
@@ -15,6 +20,9 @@ describe('the shipped library', () => {
         const translit = translitOf(line, text.language);
         expect(translit).toMatch(/^[ -~]+(\n[ -~]+)*$/);
         expect(rowCount(translit)).toBe(rowCount(line.devanagari));
+        expect(translit).not.toMatch(TOO_LONG_FOR_A_ROW);
+        if (line.translit && (line.language ?? text.language) === 'sa')
+          expect(lettersOf(line.translit)).toBe(lettersOf(transliterate(line.devanagari, 'sa')));
       }
     }
   });

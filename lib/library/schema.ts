@@ -52,5 +52,4 @@ export type TextCategory = z.infer<typeof textCategorySchema>;
 export type TextLine = z.infer<typeof textLineSchema>;
 export type TextHeader = z.infer<typeof textHeaderSchema>;
 export type Chapter = z.infer<typeof chapterSchema>;
-export type ShortText = z.infer<typeof shortTextSchema>;
 export type CatalogueEntry = z.infer<typeof catalogueEntrySchema>;

@@ -22,6 +22,18 @@ describe('transliterate', () => {
     expect(transliterate('सूर्य पुत्र न प्रिय संत सन्त', 'hi')).toBe('Surya putra na priya sant sant');
   });
 
+  it('doubles the long vowel of a one-syllable word, but not in a name or after a conjunct', () => {
+    expect(transliterate('दीन दिन मान मन हाथ दूत', 'awa')).toBe('Deen din maan man haath doot');
+    expect(transliterate('राम नाम ध्यान सागर', 'hi')).toBe('Ram naam dhyan sagar');
+    expect(transliterate('वाक्', 'sa')).toBe('Vak');
+  });
+
+  it('tells two vowels in a row from ai and au', () => {
+    expect(transliterate('मिटै मिताई धरै धरई करौ सुभाउ', 'awa')).toBe(
+      'Mitai mitaai dharai dharayi karau subhaau',
+    );
+  });
+
   it('keeps a middle a before a short syllable only in Awadhi', () => {
     expect(transliterate('अचरज', 'awa')).toBe('Acharaj');
     expect(transliterate('अचरज', 'hi')).toBe('Achraj');
@@ -42,7 +54,7 @@ describe('transliterate', () => {
   });
 
   it('tells a Sanskrit ending from a nasal vowel', () => {
-    expect(transliterate('सुंदरं महँ काँपै', 'awa')).toBe('Sundaram mahan kanpai');
+    expect(transliterate('सुंदरं तहँ काँपै', 'awa')).toBe('Sundaram tahan kanpai');
   });
 
   it('capitalises names with their endings, and sets Shri apart', () => {
@@ -56,7 +68,7 @@ describe('transliterate', () => {
   });
 
   it('reads a nukta whether it is precomposed or not, and ignores joiners', () => {
-    expect(transliterate('ब\u095cाई ब\u0921\u093cाई शक्\u200dति', 'hi')).toBe('Badai badai shakti');
+    expect(transliterate('ब\u095cाई ब\u0921\u093cाई शक्\u200dति', 'hi')).toBe('Badaai badaai shakti');
   });
 
   it('drops dandas and verse numbers, and starts each row with a capital', () => {

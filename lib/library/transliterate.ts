@@ -16,8 +16,9 @@ function spellWord(word: string, language: string): string {
   const honoured = /^श्री(..+)/.exec(word)?.[1];
   if (honoured && isName(honoured, language)) return `Shri ${spellWord(honoured, language)}`;
   const written = syllablesOf(word);
-  const spelled = spell(isSpoken ? dropSilentA(written, language === 'awa') : written, language);
-  return isName(word, language) ? capitalise(spelled) : spelled;
+  const named = isName(word, language);
+  const spelled = spell(isSpoken ? dropSilentA(written, language === 'awa') : written, language, named);
+  return named ? capitalise(spelled) : spelled;
 }
 
 function transliterateRow(row: string, language: string): string {

@@ -2,20 +2,14 @@ import { table } from './table';
 
 const FAMILIAR = `
   जय jai  में mein  मैंने maine  दुःख dukh  स्वामी swami  भक्त bhakt  कष्ट kasht  दुष्ट dusht  आरति aarti
-  भई bhayi  गई gayi  दई dayi  ह्रीं hreem  हुं hum  संवत samvat  संवत् samvat  चाँदनी chandni`;
-
-/** Words that would be misread with a single vowel: दीन is not दिन, and जाई is not जय. */
-const LONG_VOWELS = `
-  दीन deen  दीप deep  बीत beet  जीत jeet  मीन meen  कीट keet  सीस sees  शीश sheesh  भीर bheer  पीर peer
-  दूत doot  भूत bhoot  रूप roop  धूप dhoop  फूल phool  मूल mool  भूल bhool  चूक chook  सूर soor
-  पाठ paath  पाप paap  पान paan  बाण baan  बान baan  बाल baal  काल kaal  मात maat  तात taat  सात saat
-  जाई jaai  जाइ jaai  लाई laai  नाई naai  गाई gaai  पाई paai  माई maai  खाई khaai  छाई chhaai`;
+  भाई bhai  गोसाईं gosain  गोसाँई gosain  गाइये gaiye  महँ mah  तीनों teenon  परसिद्ध parsiddh
+  ह्रीं hreem  हुं hum  संवत samvat  संवत् samvat  चाँदनी chandni`;
 
 const NAMES = `
   रामचंद्र Ramchandra  रामचन्द्र Ramchandra  दशरथ Dashrath  बजरंग Bajrang  बजरंगी Bajrangi
   पवनसुत Pavansut  पवनतनय Pavantanay  केसरीनंदन Kesarinandan  गनपति Ganpati  तुलसिदास Tulsidas
   ओंकारा Omkara  पारवती Parvati  द्रौपदी Draupadi  नरसिंह Narsingh  रमा Ramaa  हिंगलाज Hinglaj
-  कुंजबिहारी Kunjbihari  नंदलाला Nandlala  सीय Siya  गौरीकुमरा Gaurikumara  नरसैंयो Narsaiyo  भरता bharta`;
+  कुंजबिहारी Kunjbihari  नंदलाला Nandlala  सीय Siya  सीतहि Sitahi  गौरीकुमरा Gaurikumara  नरसैंयो Narsaiyo  भरता bharta`;
 
 /** The rules cannot see where the parts of a compound join. */
 const COMPOUNDS = `
@@ -35,11 +29,11 @@ const SUNG_IN_FULL = `
   भूधराकार bhudharakar  सचराचर sacharachar  श्रवनामृत shravanamrit  प्रनतारति pranatarati  सहसानन sahasanan
   कोसलाधीस Kosaladhis  भुवनेस्वर bhuvanesvar  सुहावनी suhavani  पावनी pavani  भावनी bhavani  बिकटानन bikatanan
   बिकटासि Bikatasi  सरनागत saranagat  सुखदायनी sukhadayani  अनपायनी anapayani  रजनीचर rajanichar
-  जामवंत Jamvant  डगमगाहिं dagmagahin  जानकी Janaki  जानकीं Janakin`;
+  जामवंत Jamvant  डगमगाहिं dagmagahin  जानकी Janaki  जानकीं Janakin  सनकादिक Sanakadik`;
 
 /** Spellings, capitals included, that replace the rules in the spoken languages. */
 export const EXCEPTIONS: Record<string, string | undefined> = {
-  ...table([FAMILIAR, LONG_VOWELS, NAMES, COMPOUNDS, SUNG_IN_FULL].join(' ')),
+  ...table([FAMILIAR, NAMES, COMPOUNDS, SUNG_IN_FULL].join(' ')),
   श्रीगुरु: 'Shri Guru',
 };
 

@@ -24,12 +24,24 @@ function spellConsonants({ consonants }: Syllable, language: string): string {
     .join('');
 }
 
-function spellVowel({ consonants, vowel }: Syllable, index: number, language: string): string {
-  if (language !== 'sa' && consonants.length === 0) {
-    if (vowel === 'आ' && index === 0) return 'aa'; // aarti, aap
-    if (vowel === 'ए' && index > 0) return 'ye'; // bhaye, gaye
-  }
-  return VOWELS[vowel] ?? '';
+/** Doubled in a word of one closed syllable, where nothing else tells दीन deen from दिन din. */
+const DOUBLED = table('आ aa  ई ee  ऊ oo');
+
+const isClosedSyllable = ([first, last, ...rest]: Syllable[]): boolean =>
+  rest.length === 0 && last?.vowel === '' && first?.consonants.length === 1;
+
+/** An i or u written as a full letter is a syllable of its own: मिताई mitaai is not मिटै mitai. */
+const standsApart = (syllable: Syllable | undefined): boolean =>
+  syllable?.consonants.length === 0 && /[इईउऊ]/.test(syllable.vowel);
+
+function spokenVowel(word: Syllable[], index: number, isName: boolean): string | undefined {
+  const { consonants, vowel = '' } = word[index] ?? {};
+  if (vowel === 'आ' && standsApart(word[index + 1])) return 'aa';
+  if (consonants?.length) return !isName && isClosedSyllable(word) ? DOUBLED[vowel] : undefined;
+  if (vowel === 'आ' && index === 0) return 'aa'; // aarti, aap
+  if (vowel === 'ए' && index > 0) return 'ye'; // bhaye, gaye
+  if (vowel === 'ई' && word[index - 1]?.vowel === INHERENT) return 'yi'; // bhayi, gayi
+  return undefined;
 }
 
 function spellNasal({ nasal, vowel }: Syllable, next: Syllable | undefined, language: string): string {
@@ -40,13 +52,15 @@ function spellNasal({ nasal, vowel }: Syllable, next: Syllable | undefined, lang
   return language === 'sa' || vowel === INHERENT ? 'm' : 'n';
 }
 
-/** Spells a word in lower-case ASCII. */
-export function spell(word: Syllable[], language: string): string {
+/** Spells a word in lower-case ASCII. A name keeps its familiar single vowel: Ram, but naam. */
+export function spell(word: Syllable[], language: string, isName: boolean): string {
+  const vowelAt = (index: number): string | undefined =>
+    language === 'sa' ? undefined : spokenVowel(word, index, isName);
   return word
     .map(
       (syllable, index) =>
         spellConsonants(syllable, language) +
-        spellVowel(syllable, index, language) +
+        (vowelAt(index) ?? VOWELS[syllable.vowel] ?? '') +
         spellNasal(syllable, word[index + 1], language) +
         (syllable.visarga ? 'h' : ''),
     )
