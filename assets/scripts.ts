@@ -17,7 +17,7 @@ export interface Script {
   letters: string;
   /** One font, by its family name. */
   font: Record<string, number>;
-  /** Shrinks the headings of a wide script, whose long words cannot wrap. */
+  /** Shrinks a wide script, so that its longest name fits a tile at 320 px. */
   size?: number;
   /** The least line height, in em. */
   line?: number;
@@ -38,7 +38,7 @@ const SCRIPTS: Script[] = [
   { letters: '\\u0C80-\\u0CFF', font: { NotoSansKannada_400Regular }, line: 1.7 },
   { letters: '\\u0D00-\\u0D7F', font: { NotoSansMalayalam_400Regular }, size: 0.85 },
   { letters: '\\uABC0-\\uABFF', font: { NotoSansMeeteiMayek_400Regular } },
-  { letters: '\\u1C50-\\u1C7F', font: { NotoSansOlChiki_400Regular } },
+  { letters: '\\u1C50-\\u1C7F', font: { NotoSansOlChiki_400Regular }, size: 0.85 },
   { ...ARABIC, font: { NotoNaskhArabic_400Regular }, line: 1.7, language: 'sd' },
   { ...ARABIC, font: { NotoNastaliqUrdu_400Regular }, line: 2.4 },
 ];
@@ -52,6 +52,14 @@ export function scriptIn(text: string, language: string): Script | undefined {
   return SCRIPTS.find(
     (script) => (script.language ?? language) === language && new RegExp(`[${script.letters}]`).test(letter),
   );
+}
+
+/** No script shrinks below the size of a caption, in px. */
+const LEAST_SIZE = 12;
+
+/** Headings and the lines under them shrink alike, so that a heading stays the larger. */
+export function sizeIn(script: Script | undefined, size: number): number {
+  return Math.max(size * (script?.size ?? 1), Math.min(size, LEAST_SIZE));
 }
 
 /** Cuts a text so that the odd pieces are the phrases in `script`, and the even ones what lies between. */

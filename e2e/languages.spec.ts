@@ -55,8 +55,9 @@ test('the first screen waits for a slow table and font', async ({ page }) => {
   await openApp(page, '/', { contentLanguage: 'ta' });
   await expect.poll(() => first).toBeDefined();
   const { html, waited } = first;
-  test.skip(waited > 1400, 'This machine is so busy that the app was right to stop waiting');
-  expect(html).toMatch(/NotoSansTamil[^>]*>பௌர்ணமி/);
+  const tamil = /NotoSansTamil[^>]*>பௌர்ணமி/;
+  test.skip(waited > 1400 && !tamil.test(html), 'This machine is so busy that the app was right to stop waiting');
+  expect(html).toMatch(tamil);
 });
 
 test('a stalled table does not hold the app back, and is used when it comes', async ({ page }) => {
@@ -72,6 +73,23 @@ test('a festival card names its Ekadashi, Sankranti and rashi in the content lan
   await expect(page.getByText('சிம்ம சங்கராந்தி')).toBeVisible();
   await expect(page.getByText('The Sun enters சிம்மம்')).toBeVisible();
   await expect(page.getByText('அஜா ஏகாதசி')).toBeVisible();
+});
+
+test('a Tamil name is larger than the line under it', async ({ page }) => {
+  await openApp(page, '/muhurat', { contentLanguage: 'ta' });
+  const row = page.getByRole('radio').filter({ hasText: 'ராகு காலம்' });
+  await expect(row).toBeVisible();
+  const [name, note] = await row
+    .getByText(/^[\p{sc=Tamil} ]+$/u)
+    .evaluateAll((runs) => runs.map((run) => parseFloat(getComputedStyle(run).fontSize)));
+  expect(name).toBeGreaterThan(note);
+});
+
+test('the longest English name stays whole in its tile at 320 px', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await openApp(page, '/', { now: '2025-09-21T09:00:00+05:30' });
+  const name = page.getByTestId('karana').getByText('Chatushpada', { exact: true });
+  expect((await name.boundingBox()).height).toBeLessThan(36);
 });
 
 test('wrapped Nastaliq pills on the hero stand apart', async ({ page }) => {

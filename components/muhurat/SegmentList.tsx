@@ -40,7 +40,7 @@ function SegmentRow({ dial, segment }: { dial: Dial; segment: Muhurat }): ReactE
           <QualityPill quality={segment.quality} />
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="secondary" tone="quiet" className="max-w-full">
           {dates.range(segment, day.date)}
         </Text>

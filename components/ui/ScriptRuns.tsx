@@ -8,9 +8,10 @@ export const NameLanguage = createContext('en');
 
 /**
  * Keeps a right-to-left phrase from turning, or reordering, the sentence around it. Browsers look inside an
- * isolate when they guess a paragraph's direction, hence the left-to-right mark before it.
+ * isolate when they guess a paragraph's direction, hence the left-to-right mark before it. Commas
+ * inside it become Arabic ones.
  */
-const isolated = (phrase: string): string => `\u200E\u2067${phrase}\u2069`;
+const isolated = (phrase: string): string => `\u200E\u2067${phrase.replace(/,/g, '\u060C')}\u2069`;
 
 interface ScriptRunsProps {
   text: string;

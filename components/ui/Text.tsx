@@ -2,7 +2,7 @@ import { Children, useContext, type ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies } from '@/assets/fonts';
 import type { ColorName } from '@/assets/palette';
-import { scriptIn } from '@/assets/scripts';
+import { scriptIn, sizeIn } from '@/assets/scripts';
 import { browserTextScale } from './layout';
 import { NameLanguage, ScriptRuns } from './ScriptRuns';
 import { useColors } from './Theme';
@@ -49,7 +49,7 @@ export function Text({
     scale * (allowFontScaling ? Math.min(browserTextScale, maxFontSizeMultiplier ?? Infinity) : 1);
   const words = [children].flat().filter((child) => typeof child === 'string');
   const script = scriptIn(words.join(''), useContext(NameLanguage));
-  const scriptSize = type.size * factor * (type.weight === 'regular' ? 1 : (script?.size ?? 1));
+  const scriptSize = sizeIn(script, type.size) * factor;
   return (
     <NativeText
       {...rest}

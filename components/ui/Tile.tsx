@@ -49,7 +49,7 @@ export function Tile({
         {accessory}
         {onPress && <Icon name="chevron-forward" size={14} tone="quiet" />}
       </View>
-      <Text variant="heading" scale={1.125}>
+      <Text variant="heading" scale={17 / 16}>
         {value}
       </Text>
       {note !== undefined && (

@@ -62,5 +62,7 @@ describe.each(CONTENT_LANGUAGES)('$code', ({ code, name }) => {
       ...Object.values(lists).flatMap((list) => Object.values(list)),
     ];
     expect(names.filter((each) => !inScript.test(each))).toEqual([]);
+    // A sign with no letter to sit on, at the start of a word or after a virama, is drawn on a dotted circle.
+    expect(names.filter((each) => /(^|[ ्্੍્୍்్್്])\p{M}/u.test(each))).toEqual([]);
   });
 });
