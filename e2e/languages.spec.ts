@@ -56,7 +56,10 @@ test('the first screen waits for a slow table and font', async ({ page }) => {
   await expect.poll(() => first).toBeDefined();
   const { html, waited } = first;
   const tamil = /NotoSansTamil[^>]*>பௌர்ணமி/;
-  test.skip(waited > 1400 && !tamil.test(html), 'This machine is so busy that the app was right to stop waiting');
+  test.skip(
+    waited > 1400 && !tamil.test(html),
+    'This machine is so busy that the app was right to stop waiting',
+  );
   expect(html).toMatch(tamil);
 });
 
