@@ -14,7 +14,7 @@ test('lists the nearest temples, and a pin leads to Directions by name and town'
   await expect(page.getByTestId('locator').getByRole('button')).toHaveCount(8);
 
   await page.getByRole('searchbox').fill('banaras');
-  await expect(page.getByText('3 temples found')).toBeVisible();
+  await expect(page.getByText('6 temples found')).toBeVisible();
   await page.getByRole('button', { name: /^Pin \d: Kashi Vishwanath/ }).click();
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('Varanasi, Uttar Pradesh');

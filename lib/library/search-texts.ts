@@ -1,4 +1,4 @@
-import { searchItems, searchKey, type SearchKey } from '@/lib/search';
+import { meaningsOf, searchItems, searchKey, type SearchKey } from '@/lib/search';
 import type { CatalogueEntry } from './schema';
 import { translitOf } from './transliterate';
 
@@ -14,13 +14,16 @@ function keyedBy(namesOf: (entry: CatalogueEntry) => string[]): KeyOf {
 }
 
 const titleKey = keyedBy(({ title }) => [title.en, title.hi]);
-const wholeKey = keyedBy(({ title, deity, author, firstLine, language }) => [
+const wholeKey = keyedBy(({ title, deity, author, firstLine, language, category }) => [
+  category,
   ...[title, deity, author].flatMap(({ en, hi }) => [en, hi]),
   firstLine.devanagari,
   translitOf(firstLine, language),
 ]);
 
-/** Texts whose title matches, then those found by deity, author or first line. Blank input keeps them all. */
+/** Texts whose title matches, then those found by kind, deity, author or first line. Blank input keeps them all. */
 export function searchTexts(entries: readonly CatalogueEntry[], typed: string): CatalogueEntry[] {
-  return [...new Set([...searchItems(entries, typed, titleKey), ...searchItems(entries, typed, wholeKey)])];
+  const by = (key: KeyOf): CatalogueEntry[] =>
+    meaningsOf(typed).flatMap((words) => searchItems(entries, words, key));
+  return [...new Set([...by(titleKey), ...by(wholeKey)])];
 }

@@ -1,11 +1,11 @@
-import { searchItems, searchKey, type SearchKey } from '@/lib/search';
+import { meaningsOf, searchItems, searchKey, type SearchKey } from '@/lib/search';
 import { countryName } from './country-name';
 import { distanceKm } from './distance';
 import type { PlaceName, Position } from './types';
 
 /** What a pilgrim may type for each circuit. Char Dham covers the four of India and the four of Uttarakhand. */
 const GROUP_TERMS = {
-  jyotirlinga: ['Jyotirlinga', 'ज्योतिर्लिंग'],
+  jyotirlinga: ['12 Jyotirlinga', 'द्वादश ज्योतिर्लिंग', 'बारह ज्योतिर्लिंग'],
   'char-dham': ['Char Dham', 'चार धाम'],
   'shakti-peetha': ['Shakti Peetha', 'शक्ति पीठ'],
 };
@@ -20,7 +20,7 @@ export interface Temple extends Position {
   /** ISO 3166-1 alpha-2. */
   country: string;
   groups: TempleGroup[];
-  /** For search only: popular names, the town's former names, the metropolis that a suburb belongs to. */
+  /** For search only: the deity, popular names, the town's former names, the metropolis that a suburb belongs to. */
   otherNames: string[];
 }
 
@@ -53,10 +53,10 @@ export function findTemples(temples: readonly Temple[], from: Position, typed = 
   const byDistance = temples
     .map((temple) => ({ temple, km: distanceKm(from, temple) }))
     .sort((a, b) => a.km - b.km);
-  return searchItems(byDistance, typed, ({ temple }) => keyOf(temple)).map(({ temple, km }) => ({
-    ...temple,
-    distanceKm: km,
-  }));
+  const found = meaningsOf(typed).flatMap((words) =>
+    searchItems(byDistance, words, ({ temple }) => keyOf(temple)),
+  );
+  return [...new Set(found)].map(({ temple, km }) => ({ ...temple, distanceKm: km }));
 }
 
 /** A link that the system opens in its maps app. It names the temple, since our pin may be some way off its gate. */
