@@ -52,3 +52,17 @@ test.describe('on a Hindi device', () => {
     await expect(page.getByRole('heading', { name: 'हनुमान चालीसा' })).toBeVisible();
   });
 });
+
+test.describe('on a small Tamil phone', () => {
+  test.use({ locale: 'ta-IN', viewport: { width: 320, height: 640 } });
+
+  test('Tamil names are suggested, and the most spoken languages show without scrolling', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await expect(page.getByRole('radio', { name: 'தமிழ்' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: 'বাংলা' })).toBeInViewport({ ratio: 1 });
+    await page.getByRole('button', { name: 'More languages' }).click();
+    await expect(page.getByRole('radiogroup').last().getByRole('radio')).toHaveCount(23);
+  });
+});

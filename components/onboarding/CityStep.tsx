@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CitySearch } from '@/components/date-city/CitySearch';
 import { LocatedCity } from '@/components/date-city/LocatedCity';
 import { useLocating } from '@/components/date-city/use-locating';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
 import type { City } from '@/lib/places';
 import { changeSettings } from '@/lib/state/settings';
 import { Step } from './Step';
+import { useBackKey } from './use-back-key';
 
 const choose = (city: City): void => changeSettings({ city });
 
@@ -18,13 +20,12 @@ export function CityStep({ onBack }: { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const [byName, setByName] = useState(false);
   const { busy, found, locate } = useLocating();
+  const back = byName ? () => setByName(false) : onBack;
+  useBackKey(back);
 
   if (byName || found === null) {
     return (
-      <StackScreen
-        title={t('onboarding.chooseCity')}
-        onBack={found === null ? onBack : () => setByName(false)}
-      >
+      <StackScreen title={t('onboarding.chooseCity')} onBack={back}>
         <Page reading>
           <CitySearch onCity={choose}>
             {found === null && <Notice message={t('picker.noLocation')} />}
@@ -37,23 +38,31 @@ export function CityStep({ onBack }: { onBack: () => void }): ReactElement {
     <Step
       title={t('onboarding.cityTitle')}
       message={t('onboarding.cityWhy')}
-      footer={<Button kind="plain" label={t('common.back')} onPress={onBack} />}
+      footer={
+        <>
+          {!found && (
+            <Button
+              kind="action"
+              icon="locate-outline"
+              label={t('picker.useLocation')}
+              busy={busy}
+              onPress={locate}
+            />
+          )}
+          <View className="flex-row items-center gap-2">
+            <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+            <Button
+              icon="search-outline"
+              label={t('onboarding.chooseCity')}
+              onPress={() => setByName(true)}
+              className="flex-1"
+            />
+          </View>
+        </>
+      }
     >
-      {found ? (
-        <LocatedCity city={found} onCity={choose} />
-      ) : (
-        <Button
-          kind="action"
-          icon="locate-outline"
-          label={t('picker.useLocation')}
-          busy={busy}
-          onPress={locate}
-        />
-      )}
-      <Button icon="search-outline" label={t('onboarding.chooseCity')} onPress={() => setByName(true)} />
-      <Text variant="secondary" tone="quiet" className="text-center">
-        {t('onboarding.privacy')}
-      </Text>
+      {found && <LocatedCity city={found} onCity={choose} />}
+      <Notice icon="lock-closed-outline" message={t('onboarding.privacy')} />
     </Step>
   );
 }

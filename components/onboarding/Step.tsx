@@ -5,6 +5,7 @@ import mark from '@/assets/icons/mark.png';
 import { hero } from '@/assets/palette';
 import { HeroBackdrop } from '@/components/ui/Backdrops';
 import { Footer } from '@/components/ui/Footer';
+import { useLayout } from '@/components/ui/layout';
 import { usePageStyle } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 
@@ -18,12 +19,15 @@ interface StepProps {
 /** One step of onboarding under its gradient band. */
 export function Step({ title, message, footer, children }: StepProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  // On a short screen the mark gives way, so that the choices show without scrolling.
+  const { height, textScale } = useLayout();
+  const short = height / textScale < 620;
   const page = usePageStyle({ reading: true });
   return (
     <View className="flex-1" style={{ paddingTop: top }}>
       <ScrollView tabIndex={0} contentContainerStyle={page}>
-        <HeroBackdrop className="items-center gap-1 px-4 py-6">
-          <Image source={mark} alt="" aria-hidden style={{ width: 64, height: 64 }} />
+        <HeroBackdrop className="items-center gap-1 p-4">
+          {!short && <Image source={mark} alt="" aria-hidden style={{ width: 64, height: 64 }} />}
           <Text
             variant="hero"
             role="heading"

@@ -6,14 +6,16 @@ import { Labelled } from '@/components/ui/Field';
 import { NameLanguage } from '@/components/ui/ScriptRuns';
 import { CONTENT_LANGUAGES } from '@/lib/state/names';
 import { changeSettings, useSettings } from '@/lib/state/settings';
-import { isUiLanguage } from '@/lib/wording/languages';
+
+/** English, then the languages with the most speakers whose fonts are light. */
+const MOST_SPOKEN = ['en', 'hi', 'bn', 'mr', 'te', 'ta', 'gu', 'kn', 'or', 'ml', 'pa'];
 
 /** `brief` keeps the other languages, and so the download of their fonts, behind a button. */
 export function ContentLanguageChoice({ brief = false }: { brief?: boolean }): ReactElement {
   const { t } = useTranslation();
   const current = useSettings((settings) => settings.contentLanguage);
   const [all, setAll] = useState(!brief);
-  const shown = CONTENT_LANGUAGES.filter(({ code }) => all || code === current || isUiLanguage(code));
+  const shown = CONTENT_LANGUAGES.filter(({ code }) => all || code === current || MOST_SPOKEN.includes(code));
   return (
     <Labelled label={t('settings.contentLanguage')}>
       <View
@@ -31,10 +33,10 @@ export function ContentLanguageChoice({ brief = false }: { brief?: boolean }): R
             />
           </NameLanguage>
         ))}
+        {!all && (
+          <Chip icon="chevron-down" label={t('settings.moreLanguages')} onPress={() => setAll(true)} />
+        )}
       </View>
-      {!all && (
-        <Chip label={t('settings.moreLanguages')} className="mt-1 self-start" onPress={() => setAll(true)} />
-      )}
     </Labelled>
   );
 }

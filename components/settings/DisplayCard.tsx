@@ -8,7 +8,7 @@ import { setAppearance, useSettings } from '@/lib/state/settings';
 import { formatMinutes } from '@/lib/time';
 import { Choice } from './Choice';
 
-const EXAMPLE_MINUTES = 18 * 60 + 30;
+const EXAMPLE_TIME = formatMinutes(18 * 60 + 30).replace(' ', '\u00a0');
 
 export function DisplayCard(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function DisplayCard(): ReactElement {
         <LinkRow
           icon="time-outline"
           title={t('settings.clock')}
-          summary={t('settings.clockFormat', { example: formatMinutes(EXAMPLE_MINUTES) })}
+          summary={t('settings.clockFormat', { example: EXAMPLE_TIME })}
         />
       </Rows>
     </Card>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Columns } from '@/components/ui/Columns';
 import { Labelled } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { setUiLanguage, useSettings } from '@/lib/state/settings';
@@ -12,6 +13,7 @@ import { STRINGS, UI_LANGUAGES } from '@/lib/wording/languages';
 /** A large card for each interface language. A tap switches the screen at once. */
 export function UiLanguageChoice(): ReactElement {
   const { t } = useTranslation();
+  const { narrow } = useLayout();
   const current = useSettings((settings) => settings.uiLanguage);
   return (
     <Labelled label={t('settings.uiLanguage')}>
@@ -27,10 +29,10 @@ export function UiLanguageChoice(): ReactElement {
                 aria-checked={chosen}
                 aria-label={name}
                 onPress={() => setUiLanguage(language)}
-                className={`min-h-16 flex-row items-center justify-center gap-2 rounded-xl border-2 ${chosen ? 'border-emphasis bg-emphasis-wash' : 'border-hairline bg-panel'}`}
+                className={`min-h-14 flex-row items-center justify-center gap-2 rounded-xl border-2 ${chosen ? 'border-emphasis bg-emphasis-wash' : 'border-hairline bg-panel'}`}
               >
                 <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} />
-                <Text variant="title">{name}</Text>
+                <Text variant={narrow ? 'heading' : 'title'}>{name}</Text>
               </Touchable>
             );
           })}

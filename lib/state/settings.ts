@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
+import { CONTENT_LANGUAGES } from '@/content/names';
 import { citySchema, profileSchema } from '@/lib/contract';
 import type { MonthSystem } from '@/lib/panchang';
 import { defaultMonthSystem, type City } from '@/lib/places';
@@ -47,7 +48,9 @@ export async function loadSettings(): Promise<void> {
     (await readStored(KEY, settingsSchema)) ?? {
       ...DEFAULTS,
       uiLanguage: suggested,
-      contentLanguage: suggested,
+      contentLanguage:
+        ports().device.languages.find((own) => CONTENT_LANGUAGES.some(({ code }) => code === own)) ??
+        suggested,
     },
   );
 }
