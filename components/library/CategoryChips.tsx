@@ -2,16 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { TEXT_CATEGORIES, type CatalogueEntry, type TextCategory } from '@/lib/library';
-
-export type CategoryChoice = TextCategory | 'all';
-
-export function inCategory(
-  entries: readonly CatalogueEntry[],
-  choice: CategoryChoice,
-): readonly CatalogueEntry[] {
-  return choice === 'all' ? entries : entries.filter(({ category }) => category === choice);
-}
+import { TEXT_CATEGORIES, type CatalogueEntry } from '@/lib/library';
+import { inCategory, type CategoryChoice } from './category-choice';
 
 interface CategoryChipsProps {
   entries: readonly CatalogueEntry[];

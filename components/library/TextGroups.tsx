@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { useLayout } from '@/components/ui/layout';
@@ -9,7 +10,7 @@ import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { TEXT_CATEGORIES, type CatalogueEntry } from '@/lib/library';
 import { useSavedOffline } from '@/lib/state/library';
 import { useLinkedTextIds } from '@/lib/state/sankalps';
-import { inCategory } from './CategoryChips';
+import { inCategory } from './category-choice';
 import { TextRow } from './TextRow';
 
 /** Enough to fill a screen. */
@@ -36,7 +37,7 @@ export const TextGroups = memo(function TextGroups({ entries, ranked }: TextGrou
       })).filter(({ texts }) => texts.length > 0);
 
   return (
-    <>
+    <View testID="texts" className="gap-3">
       {groups.slice(0, painted ? undefined : FIRST_GROUPS).map(({ key, title, texts }) => {
         const rows = texts.map((entry) => (
           <TextRow key={entry.id} entry={entry} linked={linked.has(entry.id)} offline={isOffline(entry)} />
@@ -47,6 +48,6 @@ export const TextGroups = memo(function TextGroups({ entries, ranked }: TextGrou
           </Card>
         );
       })}
-    </>
+    </View>
   );
 });

@@ -29,14 +29,16 @@ export const TextRow = memo(function TextRow({ entry, linked, offline }: TextRow
     <LinkRow testID={`text-${entry.id}`} title={own(entry.title)} onPress={() => openText(entry)}>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <SecondScript className="max-w-full">{second(entry.title)}</SecondScript>
-        <Text variant="caption" tone="quiet">
-          {length}
-        </Text>
-        {offline && (
-          <View role="img" aria-label={t('library.offline')}>
-            <Icon name="cloud-done-outline" size={14} tone="quiet" />
-          </View>
-        )}
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="caption" tone="quiet">
+            {length}
+          </Text>
+          {offline && (
+            <View role="img" aria-label={t('library.offline')}>
+              <Icon name="cloud-done-outline" size={14} tone="quiet" />
+            </View>
+          )}
+        </View>
         {linked && <Pill tone="accent" icon="flame-outline" label={t('library.linked')} />}
       </View>
     </LinkRow>

@@ -3,11 +3,16 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Image, Pressable, ScrollView, StyleSheet, Text, useColorScheme } from 'react-native';
 import mark from '@/assets/icons/mark.png';
 import { themes } from '@/assets/palette';
+import { browserTextScale } from '@/components/ui/layout';
 import { recoverFrom, reloadApp } from '@/lib/state/recovery';
 import { STRINGS } from '@/lib/wording/languages';
 
 /** Long enough to read the sentence, and for the report to leave. */
 const PAUSE_MS = 2500;
+
+/** Any larger, and the button leaves a small screen. */
+const LARGEST_SCALE = 1.5;
+const scale = Math.min(browserTextScale, LARGEST_SCALE);
 
 const { en, hi } = STRINGS;
 
@@ -35,7 +40,12 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactElement {
     >
       <Image source={mark} alt="" aria-hidden style={styles.mark} />
       {[en.recovery, hi.recovery].map((recovery) => (
-        <Text key={recovery.reload} role="alert" style={[styles.text, { color: colors.body }]}>
+        <Text
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          key={recovery.reload}
+          role="alert"
+          style={[styles.text, { color: colors.body }]}
+        >
           {reloads === false ? recovery.stopped : recovery.reloading}
         </Text>
       ))}
@@ -49,7 +59,8 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactElement {
         ]}
       >
         <Text
-          style={[styles.text, { color: colors['on-action'] }]}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          style={[styles.text, { color: colors['on-action'], fontWeight: '600' }]}
         >{`${en.recovery.reload} · ${hi.recovery.reload}`}</Text>
       </Pressable>
     </ScrollView>
@@ -59,6 +70,11 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactElement {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: 24 },
   mark: { width: 72, height: 72 },
-  text: { fontSize: 17, lineHeight: 28, textAlign: 'center', maxWidth: 420 },
+  text: {
+    fontSize: 17 * scale,
+    lineHeight: 28 * scale,
+    textAlign: 'center',
+    maxWidth: 420,
+  },
   button: { minHeight: 48, justifyContent: 'center', borderRadius: 8, paddingHorizontal: 24, marginTop: 8 },
 });

@@ -24,7 +24,7 @@ export function TempleList({ title, temples, numbered, onSelect }: TempleListPro
   const { t } = useTranslation();
   const { own } = useLocalizer();
   const { cramped } = useLayout();
-  const { place, distance } = useTempleWording();
+  const { summary } = useTempleWording();
   const [shown, setShown] = useState(PAGE);
   return (
     <Card flush title={title} testID="temple-list">
@@ -33,7 +33,7 @@ export function TempleList({ title, temples, numbered, onSelect }: TempleListPro
           <LinkRow
             key={temple.id}
             title={own(temple.name)}
-            summary={t('temples.summary', { place: place(temple), distance: distance(temple.distanceKm) })}
+            summary={summary(temple)}
             accessory={at < numbered && !cramped && <PinBadge number={at + 1} />}
             onPress={() => onSelect(temple)}
           >

@@ -33,6 +33,7 @@ export function TemplesScreen(): ReactElement {
   const [sheet, setSheet] = useState<{ temple: NearbyTemple; open: boolean } | null>(null);
   const onlineKind: MapKind = hasMapKey() ? 'google' : 'drawn';
   const kind = useOnline() ? onlineKind : 'offline';
+  const column = tablet ? 'flex-1' : undefined;
 
   function select(temple: NearbyTemple): void {
     Keyboard.dismiss();
@@ -61,9 +62,22 @@ export function TemplesScreen(): ReactElement {
 
   return (
     <Page underTabs>
-      <Text variant="title" role="heading">
-        {t('temples.title')}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="title" role="heading">
+          {t('temples.title')}
+        </Text>
+        <Button
+          kind="plain"
+          icon="locate-outline"
+          label={t('temples.useLocation')}
+          busy={locating === 'busy'}
+          onPress={locate}
+          className="max-w-full px-0"
+        />
+      </View>
+      {locating === 'failed' && !located && (
+        <Notice tone="avoid" message={t('temples.noLocation', { city })} />
+      )}
       <SearchField
         label={t('temples.search')}
         placeholder={t(cramped ? 'temples.searchShort' : 'temples.search')}
@@ -71,8 +85,8 @@ export function TemplesScreen(): ReactElement {
         onChangeText={setTyped}
       />
       <View className={tablet ? 'flex-row items-start gap-3' : 'gap-3'}>
-        <View className={tablet ? 'flex-1 gap-3' : 'gap-3'}>
-          {(temples?.length !== 0 || tablet) && (
+        {(temples?.length !== 0 || tablet) && (
+          <View className={column}>
             <TempleMap
               kind={kind}
               user={position}
@@ -81,20 +95,9 @@ export function TemplesScreen(): ReactElement {
               located={located}
               onSelect={select}
             />
-          )}
-          {query === '' && (
-            <Button
-              icon="locate-outline"
-              label={t('temples.useLocation')}
-              busy={locating === 'busy'}
-              onPress={locate}
-            />
-          )}
-          {locating === 'failed' && !located && (
-            <Notice tone="avoid" message={t('temples.noLocation', { city })} />
-          )}
-        </View>
-        <View className={tablet ? 'flex-1' : undefined}>{list()}</View>
+          </View>
+        )}
+        <View className={column}>{list()}</View>
       </View>
       {sheet && (
         <TempleSheet
