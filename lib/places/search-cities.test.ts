@@ -35,6 +35,11 @@ describe('searchCities', () => {
     expect(searchCities(cities, typed)[0]?.name).toEqual({ en });
   });
 
+  it('offers no far-fetched sound-alikes for a name that is spelled out', () => {
+    expect(search('काशी').filter((city) => city.startsWith('Xia'))).toEqual([]);
+    expect(search('kashi')).toContain('Kashipur, Uttarakhand');
+  });
+
   it('ranks a whole name above a larger city that begins with it, then by population', () => {
     expect(search('kota')[0]).toBe('Kota, Rajasthan');
     expect(search('hyderabad', 2)).toEqual(['Hyderabad, Telangana', 'Hyderabad, Sindh']);
@@ -42,6 +47,16 @@ describe('searchCities', () => {
 
   it('finds a city by a later word of its name', () => {
     expect(search('delhi', 2)).toEqual(['Delhi, Delhi', 'New Delhi, Delhi']);
+  });
+
+  it.each(['New Jersey', 'NJ', 'न्यू जर्सी'])('lists the largest cities of %s', (typed) => {
+    expect(search(typed, 12)).toEqual(
+      expect.arrayContaining(['Jersey City, New Jersey', 'Edison, New Jersey']),
+    );
+  });
+
+  it('keeps a half-typed city above the state that shares its letters', () => {
+    expect(search('pa', 5)).toContain('Paris, Île-de-France');
   });
 
   it('keeps to the limit and repeats no city', () => {

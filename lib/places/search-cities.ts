@@ -43,7 +43,7 @@ function lookupsFor(cities: Cities, typed: string): Lookup[] {
   ];
 }
 
-function collect(cities: Cities, lookups: Lookup[], limit: number): City[] {
+function rowsFor(cities: Cities, lookups: Lookup[], limit: number): number[] {
   const rows = new Set<number>();
   for (const { index, needle, qualifiers } of lookups) {
     if (rows.size >= limit) break;
@@ -53,19 +53,47 @@ function collect(cities: Cities, lookups: Lookup[], limit: number): City[] {
       return rows.size < limit;
     });
   }
-  return [...rows].map((row) => cityAt(cities, row));
+  return [...rows];
+}
+
+/** The largest cities of the state or country whose whole name or abbreviation has been typed. */
+function rowsInArea({ data }: Cities, typed: string, limit: number): number[] {
+  const needle = needleFor(plainText(typed), true);
+  const named = data.areas.map(({ terms }) => terms.includes(needle));
+  if (!named.includes(true)) return [];
+  const rows: number[] = [];
+  for (let row = 0; row < data.area.length && rows.length < limit; row++) {
+    if (named[data.area[row]!]) rows.push(row);
+  }
+  return rows;
 }
 
 /**
  * Cities for what has been typed so far, in either script, by a present or a former name, with an optional state
- * or country ("Edison NJ", "Aurangabad, Bihar"). The best match comes first, then the most populous.
+ * or country ("Edison NJ", "Aurangabad, Bihar"). The best match comes first, then the most populous. A state or
+ * country alone gives its largest cities.
  */
 export function searchCities(cities: Cities, typed: string, limit = 30): City[] {
-  return collect(cities, lookupsFor(cities, typed), limit);
+  const lookups = lookupsFor(cities, typed);
+  // A name spelled out in full is not the start of a sound-alike: "Kashi" would bring Xi'an.
+  const spelledOut = rowsFor(cities, lookups.slice(0, 1), 1).length > 0;
+  const byName = lookups.filter(
+    ({ index, qualifiers }) => index === cities.spellings && qualifiers.length === 0,
+  );
+  const looser = lookups.filter(
+    (lookup) => !byName.includes(lookup) && (lookup.whole || !spelledOut || lookup.index !== cities.sounds),
+  );
+  const rows = new Set([
+    ...rowsFor(cities, byName, limit),
+    ...rowsInArea(cities, typed, limit),
+    ...rowsFor(cities, looser, limit),
+  ]);
+  return [...rows].slice(0, limit).map((row) => cityAt(cities, row));
 }
 
 /** The city that a complete name means, for callers that cannot offer a choice. Half a name finds nothing. */
 export function findCity(cities: Cities, name: string): City | null {
   const wholeNames = lookupsFor(cities, name).filter((lookup) => lookup.whole);
-  return collect(cities, wholeNames, 1)[0] ?? null;
+  const [row] = rowsFor(cities, wholeNames, 1);
+  return row === undefined ? null : cityAt(cities, row);
 }
