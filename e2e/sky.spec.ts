@@ -66,6 +66,20 @@ test('the chakra has twelve rashis and nine grahas, and the slider moves them 30
   await expect(page.getByTestId('sky-moment')).toContainText('14 Mar 2025');
 });
 
+test('the slider answers to the keyboard, and stops at its ends', async ({ page }) => {
+  await openApp(page, '/sky');
+  await page.getByRole('button', { name: 'Previous day' }).focus();
+  for (const [keys, date] of [
+    [['Tab', 'ArrowRight', 'ArrowRight'], '16 Mar'],
+    [['PageDown'], '9 Mar'],
+    [['End', 'ArrowUp'], '13 Apr'],
+    [['Home'], '12 Feb'],
+  ] as const) {
+    for (const key of keys) await page.keyboard.press(key);
+    await expect(page.getByTestId('sky-moment')).toContainText(`${date} 2025`);
+  }
+});
+
 test("a day's step keeps the city's clock time when its clocks change", async ({ page }) => {
   await openApp(page, '/sky', { city: NEW_YORK, now: '2025-03-08T21:00:00-05:00' });
   await page.getByRole('button', { name: 'Next day' }).click();

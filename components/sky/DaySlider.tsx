@@ -12,6 +12,7 @@ import { useToday } from '@/lib/state/clock';
 import { useCity } from '@/lib/state/settings';
 import { useDates, useLocalizer } from '@/lib/state/wording';
 import { addDays } from '@/lib/time';
+import { sliderKeys } from './slider-keys';
 
 const REACH_DAYS = 30;
 
@@ -66,6 +67,7 @@ export function DaySlider({ offset, at, onChange }: DaySliderProps): ReactElemen
           step={1}
           value={value}
           onValueChange={(moved) => onChange(Math.round(moved) - REACH_DAYS)}
+          {...sliderKeys((days) => onChange(Math.max(-REACH_DAYS, Math.min(REACH_DAYS, offset + days))))}
           tapToSeek
           minimumTrackTintColor={colors.outline}
           maximumTrackTintColor={colors.outline}

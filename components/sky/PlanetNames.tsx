@@ -6,7 +6,7 @@ import { stage } from '@/assets/palette';
 import { type Box, centredViewBox } from '@/components/stage/geometry';
 import { DrawnLabel, Pinned } from '@/components/stage/Pinned';
 import { PLANETS } from '@/lib/sky';
-import { labelBoxes, leader } from './orbit-layout';
+import { labelBoxes, leader } from './orbit-labels';
 
 /** A generous width for one character of a name, since text cannot be measured before it is placed. */
 const CHARACTER_WIDTH = 7.5;

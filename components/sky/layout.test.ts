@@ -3,7 +3,8 @@ import { overlapArea } from '@/components/stage/geometry';
 import { grahaPositions, heliocentricLongitude, PLANETS } from '@/lib/sky';
 import { DAY_MS } from '@/lib/time';
 import { chakraRadii, grahaMarks, MARK_SIZE } from './chakra-layout';
-import { globeBox, labelBoxes, placeGlobe } from './orbit-layout';
+import { labelBoxes } from './orbit-labels';
+import { globeBox, placeGlobe } from './orbit-layout';
 
 /** The drawing's width on a 320 px phone. */
 const SMALLEST = 286;
