@@ -1,4 +1,4 @@
-import { KIRUNA } from '@/lib/state/testing/stored-settings';
+import { KIRUNA, NEW_YORK } from '@/lib/state/testing/stored-settings';
 import { openApp } from './support/app';
 import { expect, test } from './support/test';
 
@@ -54,7 +54,7 @@ for (const language of ['en', 'hi']) {
 }
 
 test('a skipped tithi is shown, and an end past midnight says so', async ({ page }) => {
-  await openApp(page, '/', { now: '2018-12-19T09:00:00+05:30' });
+  await openApp(page, '/', { now: '2018-12-19T07:15:00+05:30' });
   await expect(page.getByTestId('tithi')).toContainText(
     /Ekadashi.*until 7:35\sAM.*then Dwadashi until 6:26\sAM next day/,
   );
@@ -122,6 +122,58 @@ test('the month system is purnimanta in the north until it is changed, and the c
 test('Abhijit is listed on a Wednesday, as not observed', async ({ page }) => {
   await openApp(page, '/', { now: '2025-03-12T09:00:00+05:30' });
   await expect(page.getByTestId('muhurat-abhijit')).toContainText('Not observed on Wednesday');
+});
+
+test('a good time says when Rahu Kaal shortens it or Gulika covers it', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByTestId('muhurat-abhijit')).toContainText(
+    /12:3\d\sPM to 12:5\d\sPM.*In full, 12:0\d\sPM to/,
+  );
+  await expect(page.getByTestId('auspicious')).toContainText('In Gulika');
+});
+
+test('a limb that has followed the one at sunrise is marked as running', async ({ page }) => {
+  await openApp(page, '/', { now: '2025-03-14T15:00:00+05:30' });
+  await expect(page.getByTestId('tithi')).toContainText(/Purnima.*until 12:2\d\sPM.*Now Pratipada, until/);
+});
+
+test('Karva Chauth is named in the date sheet, and Today gives its moonrise', async ({ page }) => {
+  await openApp(page, '/', { city: NEW_YORK, now: '2023-10-20T09:00:00-04:00' });
+  await page.getByTestId('date-chip').click();
+  await page.getByRole('button', { name: /^Tuesday, 31 October 2023/ }).click();
+  await expect(page.getByTestId('day-observances')).toHaveText('Karva Chauth');
+  await expect(page.getByTestId('hero')).toContainText(/Fast breaks at moonrise, 7:4[345]\sPM/);
+});
+
+test('a day that was picked ahead gives way to today once it has passed', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Next day', exact: true }).click();
+  await page.clock.fastForward('48:00:00');
+  await expect(page.getByTestId('hero')).toContainText('Sunday, 16 March 2025');
+});
+
+test('left open over the spring clock change, Today says so and moves sunrise by the hour', async ({
+  page,
+}) => {
+  await openApp(page, '/', { city: NEW_YORK, now: '2027-03-13T23:50:00-05:00' });
+  await expect(page.getByTestId('sunrise')).toContainText(/6:1\d\sAM/);
+  await page.clock.fastForward('03:00:00');
+  await expect(page.getByTestId('sunrise')).toContainText(/7:(09|10)\sAM/);
+  await expect(page.getByTestId('clock-change')).toContainText(
+    'Clocks go forward on 14 Mar, from 2:00 AM to 3:00 AM',
+  );
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByTestId('clock-change')).toBeHidden();
+});
+
+test('a time in the hour that comes twice says which it is', async ({ page }) => {
+  await openApp(page, '/muhurat', { city: NEW_YORK, now: '2027-11-06T21:00:00-04:00' });
+  await expect(page.getByTestId('clock-change')).toContainText(
+    'Clocks go back on 7 Nov, from 2:00 AM to 1:00 AM',
+  );
+  await expect(page.getByTestId('nightChoghadiya')).toContainText(
+    /12:4\d\sAM to 1:2\d\sAM \(standard time\)/,
+  );
 });
 
 test('switching language keeps the screen and its state', async ({ page }) => {

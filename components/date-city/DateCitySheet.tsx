@@ -6,6 +6,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import type { CivilDate } from '@/lib/time';
 import { CityList } from './CityList';
+import { DayObservances } from './DayObservances';
 import { MonthGrid } from './MonthGrid';
 import { TypedDate } from './TypedDate';
 
@@ -42,6 +43,7 @@ export function DateCitySheet({ open, onClose, tab, onTab, date, onDate }: DateC
           <View className="-mx-4">
             <MonthGrid date={date} onDate={onDate} />
           </View>
+          <DayObservances date={date} />
           <TypedDate onDate={onDate} />
         </>
       ) : (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useNow, useToday } from '@/lib/state/clock';
 import { useEclipseNotices } from '@/lib/state/eclipses';
 import { useDates } from '@/lib/state/wording';
-import type { CivilDate } from '@/lib/time';
+import { isWithin, type CivilDate } from '@/lib/time';
 import { openEclipse } from './links';
 import { localEclipseName } from './wording';
 
@@ -32,7 +32,9 @@ export function EclipseBanner({ date }: { date: CivilDate }): ReactElement {
             onPress={() => openEclipse(eclipse)}
           >
             <Text variant="secondary" tone="quiet">
-              {t('eclipses.bannerSutak', { time: dates.dateTime(eclipse.view.sutak.start) })}
+              {isWithin(now, eclipse.view.sutak)
+                ? t('eclipses.bannerSutakRuns', { time: dates.dateTime(eclipse.view.sutak.end) })
+                : t('eclipses.bannerSutak', { time: dates.dateTime(eclipse.view.sutak.start) })}
             </Text>
           </LinkRow>
         </View>

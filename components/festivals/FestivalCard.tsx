@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SecondScript } from '@/components/ui/SecondScript';
 import { Text } from '@/components/ui/Text';
 import type { FestivalOccurrence, Observance } from '@/lib/festivals';
-import { useNames } from '@/lib/state/names';
-import { useCity } from '@/lib/state/settings';
+import { useNames, useSecondNames } from '@/lib/state/names';
+import { useCity, useSettings } from '@/lib/state/settings';
 import { useDates } from '@/lib/state/wording';
 import { clockDate } from '@/lib/time';
 import type { DateWording } from '@/lib/wording/dates';
@@ -56,6 +57,12 @@ export function FestivalCard({ observance, breaksToday, withMeaning }: FestivalC
   const dates = useDates();
   const { tz } = useCity();
   const basisLine = useBasisLine(observance);
+  const secondName = nameIn(useSecondNames(), observance);
+  // Someone who reads the interface in English may know a day only by its English name.
+  const withSecondName = useSettings(
+    ({ uiLanguage, contentLanguage }) => uiLanguage === 'en' && contentLanguage !== 'en',
+  );
+  const title = nameIn(useNames(), observance);
   const { festival, occurrence } = observance;
   return (
     <PictureCard
@@ -63,9 +70,14 @@ export function FestivalCard({ observance, breaksToday, withMeaning }: FestivalC
       picture={<FestivalPicture festival={festival} size="card" />}
       date={occurrence.date}
       status={breaksToday ? t('festivals.endsToday') : undefined}
-      title={nameIn(useNames(), observance)}
+      title={title}
       onPress={() => openFestival(occurrence)}
     >
+      {withSecondName && (
+        <SecondScript weight="semibold" tone="body" maxFontSizeMultiplier={1.5}>
+          {secondName}
+        </SecondScript>
+      )}
       <Text variant="secondary" tone="quiet" maxFontSizeMultiplier={1.5}>
         {basisLine}
       </Text>

@@ -42,7 +42,7 @@ function HeroPill({
   );
 }
 
-/** For the hero: the day's observances, and the parana window on the day after an Ekadashi. */
+/** For the hero: the day's observances, and when a fast breaks at moonrise or in the morning's parana window. */
 export function FestivalPill({ date }: { date: CivilDate }): ReactElement | null {
   const { t } = useTranslation();
   const names = useNames();
@@ -52,6 +52,7 @@ export function FestivalPill({ date }: { date: CivilDate }): ReactElement | null
   const fast = observances.find(
     ({ occurrence }) => occurrence.date < date && occurrence.paranaEnd !== null,
   )?.occurrence;
+  const moonFast = ofTheDay.find(({ festival }) => festival.breakRule === 'moonrise')?.occurrence;
   if (ofTheDay.length === 0 && !fast) return null;
   return (
     <View className="-mb-1.5 -mt-1 flex-row flex-wrap gap-x-2">
@@ -63,6 +64,13 @@ export function FestivalPill({ date }: { date: CivilDate }): ReactElement | null
           occurrence={observance.occurrence}
         />
       ))}
+      {moonFast && moonFast.fastEnd !== null && (
+        <HeroPill
+          icon="moon-outline"
+          label={t('festivals.moonrisePill', { time: dates.time(moonFast.fastEnd, date) })}
+          occurrence={moonFast}
+        />
+      )}
       {fast && (
         <HeroPill
           icon="water-outline"

@@ -18,7 +18,7 @@ test("explains Karva Chauth in New York, with India's date", async () => {
 
 test('gives an Ekadashi its parana window, its own story and its aarti', async () => {
   const app = await openApp('/festival/ekadashi?date=2024-03-20');
-  expect((await part('parana')).getByText('1:41 PM to 4:07 PM')).toBeTruthy();
+  expect((await part('fast-break')).getByText('1:41 PM to 4:07 PM')).toBeTruthy();
   expect(await screen.findByText(/worshipped in the amla tree/)).toBeTruthy();
   expect(screen.queryByText(/In India/)).toBeNull();
   fireEvent.press(screen.getByTestId('related-text'));

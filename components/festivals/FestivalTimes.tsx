@@ -54,7 +54,9 @@ export function FestivalTimes({ observance }: { observance: Observance }): React
               testID="fast-break"
               icon={festival.breakRule === 'moonrise' ? 'moon-outline' : 'water-outline'}
               caption={t('festivals.fastBreaks')}
-              value={dates.time(fastEnd)}
+              value={
+                paranaEnd === null ? dates.time(fastEnd) : dates.range({ start: fastEnd, end: paranaEnd })
+              }
               note={dayOf(fastEnd)}
             >
               <Reason>{t(`festivals.until.${festival.breakRule}`)}</Reason>
@@ -63,17 +65,7 @@ export function FestivalTimes({ observance }: { observance: Observance }): React
           )}
         </Columns>
       )}
-      {fastEnd !== null && paranaEnd !== null && (
-        <Tile
-          testID="parana"
-          icon="time-outline"
-          caption={t('festivals.parana')}
-          value={dates.range({ start: fastEnd, end: paranaEnd }, clockDate(fastEnd, tz))}
-          note={dayOf(fastEnd)}
-        >
-          <Reason>{t('festivals.paranaNote')}</Reason>
-        </Tile>
-      )}
+      {paranaEnd !== null && <Notice icon="time-outline" message={t('festivals.paranaNote')} />}
       {pujaWindow && (
         <Tile
           testID="puja"

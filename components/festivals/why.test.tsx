@@ -36,3 +36,8 @@ test('names the exception that moved the day', () => {
     /Purnima coincides with dusk.*Bhadra outlasts the middle of that night/,
   );
 });
+
+test('says that Ugadi 2029 waits for the second Chaitra, and says no such thing in 2027', () => {
+  expect(explanations('en', '2029-04-14', '2029-04-14')[0]).toMatch(/comes twice this year/);
+  expect(explanations('en', '2027-04-07', '2027-04-07')[0]).not.toMatch(/comes twice this year/);
+});

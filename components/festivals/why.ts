@@ -9,6 +9,7 @@ import {
   WEEKDAYS,
   type WindowChoice,
 } from '@/lib/festivals';
+import { lunationAt, monthName } from '@/lib/panchang';
 import { RASHIS } from '@/lib/sky';
 import { addDays } from '@/lib/time';
 import type { DateWording } from '@/lib/wording/dates';
@@ -61,6 +62,16 @@ function solarMonthSentence({ t, names }: Words, { rule }: Festival): string | n
   return sunIn ? t('festivals.why.inSolarMonth', { rashi: names.rashi(numberOf(RASHIS, sunIn)) }) : null;
 }
 
+/** A yearly observance waits out an adhika month, and so comes a month after one might look for it. */
+function adhikaSentence(
+  t: TFunction,
+  { festival: { rule }, occurrence: { basis } }: Observance,
+): string | null {
+  if (rule.type !== 'tithi' || !rule.masa || basis.type !== 'tithi' || basis.adhika) return null;
+  const lunation = lunationAt((basis.start + basis.end) / 2);
+  return monthName(lunation - 1).adhika ? t('festivals.why.afterAdhika') : null;
+}
+
 function reasonSentence({ t, names }: Words, rule: Rule, reason: Reason): string | null {
   const day = rule.type === 'tithi' || rule.type === 'nakshatra' ? rule.day : null;
   switch (reason) {
@@ -85,6 +96,7 @@ export function explainDate(words: Words, observance: Observance): string {
   return [
     ruleSentence(words, observance),
     solarMonthSentence(words, festival),
+    adhikaSentence(words.t, observance),
     occurrence.reason && reasonSentence(words, festival.rule, occurrence.reason),
   ]
     .filter(Boolean)

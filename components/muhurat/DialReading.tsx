@@ -5,10 +5,9 @@ import { stage } from '@/assets/palette';
 import { QUALITY_ICONS } from '@/components/panchang/QualityPill';
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextProps } from '@/components/ui/Text';
-import type { Muhurat, PanchangDay } from '@/lib/panchang';
+import { windowOver, type Muhurat, type PanchangDay } from '@/lib/panchang';
 import { useNames } from '@/lib/state/names';
 import { useDates } from '@/lib/state/wording';
-import { windowOver } from './dial-face';
 
 interface DialReadingProps {
   segment: Muhurat;

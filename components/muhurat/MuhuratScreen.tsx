@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ClockChangeNotice } from '@/components/date-city/ClockChangeNotice';
 import { DateCityRow } from '@/components/date-city/DateCityRow';
 import { useDragging } from '@/components/stage/use-dragging';
 import { Columns } from '@/components/ui/Columns';
@@ -35,6 +36,7 @@ export function MuhuratScreen({ askedDate }: { askedDate?: string }): ReactEleme
         {dial.running && date < today && (
           <Notice icon="moon-outline" message={t('muhurat.beforeSunrise', { date: dates.dayMonth(date) })} />
         )}
+        <ClockChangeNotice date={date} />
         {dial.selected ? (
           <View className={desktop ? 'flex-row items-start gap-3' : 'gap-3'}>
             <View className={desktop ? 'flex-1 gap-3' : 'gap-3'}>

@@ -8,10 +8,9 @@ import { Pill } from '@/components/ui/Pill';
 import { Rows } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Muhurat } from '@/lib/panchang';
+import { windowOver, type Muhurat } from '@/lib/panchang';
 import { useNames } from '@/lib/state/names';
 import { useDates } from '@/lib/state/wording';
-import { windowOver } from './dial-face';
 import type { Dial } from './use-dial';
 
 function SegmentRow({ dial, segment }: { dial: Dial; segment: Muhurat }): ReactElement {

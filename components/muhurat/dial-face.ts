@@ -34,13 +34,6 @@ export function dialRadii(size: number): DialRadii {
   return { inner, middle: (inner + outer) / 2, outer };
 }
 
-/** Rahu Kaal, Yamaganda and Gulika are eighths of the daylight too, so each matches one choghadiya exactly. */
-export function windowOver(segment: Muhurat, day: PanchangDay): Muhurat | undefined {
-  return day.muhurats.find(
-    ({ kind, start, end }) => kind === 'window' && start === segment.start && end === segment.end,
-  );
-}
-
 export function dialFace(day: PanchangDay, tz: string): DialFace {
   const length = day.dayEnd - day.dayStart;
   const segments = day.muhurats.filter(({ kind }) => kind !== 'window');

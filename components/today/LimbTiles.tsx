@@ -4,10 +4,29 @@ import { Columns } from '@/components/ui/Columns';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import type { PanchangDay } from '@/lib/panchang';
+import { useIsNow } from '@/lib/state/clock';
 import { useNames } from '@/lib/state/names';
 import { useDates } from '@/lib/state/wording';
+import type { Interval } from '@/lib/time';
 import { spansOf, type DayLimb } from './day-limbs';
 import { LimbSheet } from './LimbSheet';
+
+/** One that follows the limb at sunrise. It stands out while it runs, since the tile's own has then ended. */
+function LaterSpan({ day, span, name }: { day: PanchangDay; span: Interval; name: string }): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const running = useIsNow({ start: span.start, end: Math.min(span.end, day.dayEnd) });
+  const time = dates.time(span.end, day.date);
+  return running ? (
+    <Text variant="secondary" weight="semibold" tone="accent">
+      {t('today.nowUntil', { name, time })}
+    </Text>
+  ) : (
+    <Text variant="caption" tone="quiet">
+      {t(span.end < day.dayEnd ? 'today.thenUntil' : 'today.then', { name, time })}
+    </Text>
+  );
+}
 
 function LimbTile({
   day,
@@ -30,12 +49,8 @@ function LimbTile({
       note={dates.until(first.end, day.date)}
       onPress={onPress}
     >
-      {later.map(({ index, end }) => (
-        <Text key={index} variant="caption" tone="quiet">
-          {end < day.dayEnd
-            ? t('today.thenUntil', { name: name(index), time: dates.time(end, day.date) })
-            : t('today.then', { name: name(index) })}
-        </Text>
+      {later.map((span) => (
+        <LaterSpan key={span.index} day={day} span={span} name={name(span.index)} />
       ))}
     </Tile>
   );

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/ui/Columns';
 import { Tile } from '@/components/ui/Tile';
 import type { PanchangDay } from '@/lib/panchang';
+import { useCity } from '@/lib/state/settings';
 import { useDates } from '@/lib/state/wording';
+import { clockDayShift } from '@/lib/time';
 
 const EVENTS = {
   sun: [
@@ -19,6 +21,7 @@ const EVENTS = {
 export function RiseAndSet({ day, body }: { day: PanchangDay; body: keyof typeof EVENTS }): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
+  const { tz } = useCity();
   return (
     <Columns>
       {EVENTS[body].map(([event, icon]) => {
@@ -29,7 +32,8 @@ export function RiseAndSet({ day, body }: { day: PanchangDay; body: keyof typeof
             testID={event}
             icon={icon}
             caption={t(`today.${event}`)}
-            value={at === null ? t('today.none') : dates.time(at, day.date)}
+            value={at === null ? t('today.none') : dates.time(at)}
+            note={at !== null && clockDayShift(day.date, at, tz) > 0 ? t('today.nextDay') : undefined}
           />
         );
       })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ClockChangeNotice } from '@/components/date-city/ClockChangeNotice';
 import { DateCityRow } from '@/components/date-city/DateCityRow';
 import { MonthGrid } from '@/components/date-city/MonthGrid';
 import { EclipseBanner } from '@/components/festivals/EclipseBanner';
@@ -31,6 +32,7 @@ export function TodayScreen(): ReactElement {
       </Hero>
       <RiseAndSet day={day} body="sun" />
       <RahuKaalTile day={day} />
+      <ClockChangeNotice date={date} />
       <BeforeSunrise day={day} />
       <LimbTiles day={day} />
       <RiseAndSet day={day} body="moon" />

@@ -1,4 +1,4 @@
-export { ECLIPSE_KINDS, ECLIPSE_TYPES, eclipseSchema } from './schema';
+export { eclipseSchema } from './schema';
 export type { Eclipse, EclipseType } from './schema';
 export {
   eclipseNotices,

@@ -4,7 +4,7 @@ import { circumstancesOf, type Course } from './contacts';
 import type { Eclipse, EclipseType } from './schema';
 
 export const SUTAK_HOURS: Record<Eclipse['kind'], number> = { solar: 12, lunar: 9 };
-export const NOTICE_DAYS = 14;
+const NOTICE_DAYS = 14;
 
 /** What a place sees. Contacts are given even where they fall below the horizon. */
 export interface EclipseView extends Course {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const ECLIPSE_KINDS = ['solar', 'lunar'] as const;
-export const ECLIPSE_TYPES = ['penumbral', 'partial', 'annular', 'total'] as const;
+const ECLIPSE_KINDS = ['solar', 'lunar'] as const;
+const ECLIPSE_TYPES = ['penumbral', 'partial', 'annular', 'total'] as const;
 
 /** One row of the Eclipse table: only what is the same everywhere on Earth. */
 export const eclipseSchema = z.object({

@@ -1,4 +1,3 @@
-export { chooseEkadashi } from './ekadashi';
 export { byDate, festivalOccurrences, occurrencesOf, ownKey } from './evaluate';
 export {
   differentDateInIndia,
@@ -11,16 +10,6 @@ export {
   withoutTwins,
 } from './listing';
 export type { Basis, FestivalOccurrence, Reason } from './occurrence';
-export type { Rule, SunriseChoice, TithiRule, WindowChoice } from './rule';
+export type { Rule, WindowChoice } from './rule';
 export { type Bilingual, type Festival, type FestivalDescription, festivalSchema } from './schema';
-export {
-  BREAK_RULES,
-  type BreakRule,
-  NAKSHATRAS,
-  numberOf,
-  type Tradition,
-  TRADITIONS,
-  WEEKDAYS,
-  type WindowName,
-} from './terms';
-export { windowChoiceOf } from './times';
+export { NAKSHATRAS, numberOf, type Tradition, WEEKDAYS } from './terms';

@@ -1,5 +1,5 @@
 export { CALCULATION_VERSION, dayCacheKey } from './cache-key';
-export { type PanchangDay, panchangDay, type Running, runningAt } from './day';
+export { type PanchangDay, panchangDay, runningAt } from './day';
 export {
   type Ingress,
   ingresses,
@@ -13,25 +13,15 @@ export {
   sunRashiAt,
   tithiSpan,
 } from './limbs';
-export {
-  type LunarMonth,
-  lunarMonth,
-  lunarMonths,
-  lunationAt,
-  masaIn,
-  type MonthName,
-  monthName,
-  type MonthSystem,
-  purnimantaMasa,
-} from './months';
+export { lunarMonths, lunationAt, masaIn, monthName, type MonthSystem, purnimantaMasa } from './months';
 export {
   auspiciousTimes,
-  type Choghadiya,
-  CHOGHADIYAS,
+  isAvoidedWindow,
   type Muhurat,
   type MuhuratId,
   type Quality,
   rahuKaal,
+  windowOver,
 } from './muhurats';
 export { karanaNameNumber, type Paksha, pakshaOf, pakshaTithiOf, tithiOf } from './numbering';
-export { type Daylight, daylight, moonrise, panchangDateAt, type SunTimes, sunTimes } from './sun-times';
+export { daylight, moonrise, panchangDateAt, sunTimes } from './sun-times';

@@ -50,4 +50,11 @@ describe('lunar months', () => {
     );
     expect(samvats).toEqual([2081, 2082, 2082]);
   });
+
+  it('turns the samvat with the adhika Chaitra of 2029, on 16 March, and not again with the regular one', () => {
+    const samvats = ['2029-03-15', '2029-03-16', '2029-04-14'].map(
+      (date) => panchangDay(NEW_DELHI, date).samvat,
+    );
+    expect(samvats).toEqual([2085, 2086, 2086]);
+  });
 });

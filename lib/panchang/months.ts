@@ -24,7 +24,7 @@ export interface MonthName {
   adhika: boolean;
   /** The Sun enters two signs in this month, so the next name is dropped. */
   kshaya: boolean;
-  /** Vikram Samvat, which turns with the first day of Chaitra's bright half. */
+  /** Vikram Samvat, which turns with the first day of Chaitra's bright half, even when that Chaitra is adhika. */
   samvat: number;
 }
 

@@ -109,3 +109,18 @@ export function auspiciousTimes(muhurats: readonly Muhurat[]): Muhurat[] {
     .map((muhurat) => ({ ...muhurat, ...muhurat.clear }))
     .sort((a, b) => a.start - b.start);
 }
+
+/** Rahu Kaal, Yamaganda or Gulika, as against a good window that Rahu Kaal happens to cover. */
+export function isAvoidedWindow({ name }: Muhurat): boolean {
+  return name in EIGHTHS;
+}
+
+/** Rahu Kaal, Yamaganda and Gulika are eighths of the daylight too, so each matches one choghadiya exactly. */
+export function windowOver(
+  choghadiya: Muhurat,
+  { muhurats }: { muhurats: readonly Muhurat[] },
+): Muhurat | undefined {
+  return muhurats.find(
+    ({ kind, start, end }) => kind === 'window' && start === choghadiya.start && end === choghadiya.end,
+  );
+}

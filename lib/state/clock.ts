@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { dateAt, MINUTE_MS, type CivilDate } from '@/lib/time';
+import { dateAt, isWithin, MINUTE_MS, type CivilDate, type Interval } from '@/lib/time';
 import { ports } from './runtime';
 import { useCity } from './settings';
 
@@ -23,6 +23,11 @@ export function startClock(): void {
 /** The time, to the minute. Only what shows it should ask, as it renders again on each tick. */
 export function useNow(): number {
   return useClock((clock) => clock.now);
+}
+
+/** Whether `span` is running. It renders again only when that changes. */
+export function useIsNow(span: Interval): boolean {
+  return useClock((clock) => isWithin(clock.now, span));
 }
 
 /** Today's date in the user's city. */

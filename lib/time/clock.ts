@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { type CivilDate, daysBetween } from './civil-date';
+import { repeatOf } from './clock-change';
 import { MINUTE_MS } from './units';
 import { dateAt, minutesAt } from './zone';
 
@@ -24,6 +25,11 @@ export function formatClock(ms: number, tz: string): string {
 /** The date that goes with `formatClock`: 11:59:45 PM is shown as 12:00 AM of the next day. */
 export function clockDate(ms: number, tz: string): CivilDate {
   return dateAt(nearestMinute(ms), tz);
+}
+
+/** Which of the two the time from `formatClock` is, where the clocks go back and repeat it. */
+export function clockRepeat(ms: number, tz: string): 'first' | 'second' | null {
+  return repeatOf(nearestMinute(ms), tz);
 }
 
 /** How many days after `date` the clock time of `ms` falls: 1 calls for "next day". */

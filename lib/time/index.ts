@@ -2,11 +2,9 @@ export {
   addDays,
   type CivilDate,
   civilDate,
-  type DateParts,
   dateParts,
   daysBetween,
   FIRST_DATE,
-  isCivilDate,
   isoWeekKey,
   isSupportedDate,
   LAST_DATE,
@@ -14,7 +12,8 @@ export {
   utcMidnight,
   weekdayOf,
 } from './civil-date';
-export { clockDate, clockDayShift, formatClock, formatMinutes } from './clock';
-export { latinDigits, type ParsedDate, parseDate } from './parse-date';
+export { clockDate, clockDayShift, clockRepeat, formatClock, formatMinutes } from './clock';
+export { clockChangeIn } from './clock-change';
+export { latinDigits, parseDate } from './parse-date';
 export { DAY_MS, HOUR_MS, type Interval, isWithin, MINUTE_MS } from './units';
 export { dateAt, instantAt, isTimeZone, minutesAt, offsetMinutes } from './zone';

@@ -6,6 +6,9 @@ const INDIA_OFFSET_MINUTES = 330;
 /** India's clocks have not moved since its wartime hour ended. */
 const INDIA_SETTLED = Date.UTC(1945, 9, 15);
 
+const MOST_KEPT_OFFSETS = 4096;
+
+const midnightOffsets = new Map<string, number>();
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatterFor(tz: string): Intl.DateTimeFormat {
@@ -35,17 +38,31 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/**
- * Minutes by which the zone's clocks are ahead of UTC at `ms`.
- * On Hermes, dayjs's `.tz()` gives Invalid Date and `formatToParts` is faulty, so this reads `format`.
- */
-export function offsetMinutes(ms: number, tz: string): number {
-  if (tz === INDIA && ms >= INDIA_SETTLED) return INDIA_OFFSET_MINUTES;
+/** On Hermes, dayjs's `.tz()` gives Invalid Date and `formatToParts` is faulty, so this reads `format`. */
+function readOffset(ms: number, tz: string): number {
   const wholeMinute = Math.floor(ms / MINUTE_MS) * MINUTE_MS;
   const fields = formatterFor(tz).format(wholeMinute).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
   // Some engines write midnight as hour 24 of the day that it opens.
   return (Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute) / MINUTE_MS;
+}
+
+/** The offset at the UTC midnight that opens `day`, counted from the epoch. */
+function midnightOffset(day: number, tz: string): number {
+  const key = `${day} ${tz}`;
+  const offset = midnightOffsets.get(key) ?? readOffset(day * DAY_MS, tz);
+  if (midnightOffsets.size >= MOST_KEPT_OFFSETS) midnightOffsets.clear();
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
+/** Minutes by which the zone's clocks are ahead of UTC at `ms`. */
+export function offsetMinutes(ms: number, tz: string): number {
+  if (tz === INDIA && ms >= INDIA_SETTLED) return INDIA_OFFSET_MINUTES;
+  // Intl is slow, and a day that ends on the offset it began with holds no change.
+  const day = Math.floor(ms / DAY_MS);
+  const offset = midnightOffset(day, tz);
+  return offset === midnightOffset(day + 1, tz) ? offset : readOffset(ms, tz);
 }
 
 const wallTime = (ms: number, tz: string): number => ms + offsetMinutes(ms, tz) * MINUTE_MS;

@@ -2,9 +2,11 @@ import type { TFunction } from 'i18next';
 import {
   clockDate,
   clockDayShift,
+  clockRepeat,
   dateParts,
   daysBetween,
   formatClock,
+  formatMinutes,
   weekdayOf,
   type CivilDate,
   type Interval,
@@ -29,6 +31,8 @@ export interface DateWording {
   relative(date: CivilDate, today: CivilDate): string;
   /** "6:32 AM". When the time is not on the date `on`, it says so: "6:26 AM next day". */
   time(ms: number, on?: CivilDate): string;
+  /** "6:32 AM" for 392 minutes since midnight. */
+  timeOfDay(minutes: number): string;
   /** "14 Mar, 6:32 AM" */
   dateTime(ms: number): string;
   /** "11:01 AM to 12:30 PM" */
@@ -36,6 +40,9 @@ export interface DateWording {
   /** "until 7:43 PM" */
   until(ms: number, on: CivilDate): string;
 }
+
+/** A line never breaks between a time and its AM or PM. */
+const unbroken = (time: string): string => time.replace(' ', '\u00a0');
 
 /** Dates and times in the words of one interface language, on the clock of one zone. */
 export function dateWording(t: TFunction, tz: string): DateWording {
@@ -60,8 +67,11 @@ export function dateWording(t: TFunction, tz: string): DateWording {
     };
   const dayMonth = pattern('dayMonth');
 
-  // A line never breaks between a time and its AM or PM.
-  const clock = (ms: number): string => formatClock(ms, tz).replace(' ', '\u00a0');
+  function clock(ms: number): string {
+    const time = unbroken(formatClock(ms, tz));
+    const repeat = clockRepeat(ms, tz);
+    return repeat ? t(repeat === 'first' ? 'dates.daylightTime' : 'dates.standardTime', { time }) : time;
+  }
   const dateTime = (ms: number): string =>
     t('dates.dateTime', { date: dayMonth(clockDate(ms, tz)), time: clock(ms) });
 
@@ -82,6 +92,7 @@ export function dateWording(t: TFunction, tz: string): DateWording {
     dayMonth,
     monthYear: pattern('monthYear'),
     time,
+    timeOfDay: (minutes) => unbroken(formatMinutes(minutes)),
     dateTime,
     until: (ms, on) => t('dates.until', { time: time(ms, on) }),
     range({ start, end }, on) {
