@@ -12,6 +12,8 @@ const press = (page, name) => page.getByRole('button', { name, exact: true }).la
 test('a guest who asks for a sankalp makes an account, and finds the text still chosen', async ({ page }) => {
   await openApp(page, '/sankalp/new?text=hanuman-chalisa');
   await page.getByRole('radio', { name: 'Create account' }).click();
+  await signInThroughForm(page, '', '');
+  await expect(page.getByRole('alert')).toHaveText([/Fill this in/, /at least 8 characters/]);
   await signInThroughForm(page, 'meera', 'short');
   await expect(page.getByRole('alert')).toHaveText([/such as name@example.com/, /at least 8 characters/]);
 

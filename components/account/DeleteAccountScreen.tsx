@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Labelled } from '@/components/ui/Field';
 import { Page } from '@/components/ui/Page';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { deleteAccountSchema } from '@/lib/contract';
 import { deleteAccount, useAccount } from '@/lib/state/account';
+import { DoneScreen } from './DoneScreen';
 import { EmailAddress } from './EmailAddress';
 import { PasswordField } from './PasswordField';
-import { ProblemNotice } from './ProblemNotice';
 import { SignInScreen } from './SignInScreen';
+import { SubmitFooter } from './SubmitFooter';
 import { useAction } from './use-action';
 import { useChecked } from './use-checked';
 
@@ -36,13 +35,11 @@ export function DeleteAccountScreen(): ReactElement {
 
   if (deleted) {
     return (
-      <StackScreen title={title}>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          message={t('account.delete.done')}
-          action={{ label: t('common.goToToday'), onPress: () => router.dismissTo('/') }}
-        />
-      </StackScreen>
+      <DoneScreen
+        title={title}
+        message={t('account.delete.done')}
+        action={{ label: t('common.goToToday'), onPress: () => router.dismissTo('/') }}
+      />
     );
   }
   if (status !== 'signedIn' && !action.busy) {
@@ -51,18 +48,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <StackScreen
       title={title}
-      footer={
-        <>
-          <ProblemNotice problem={action.problem} />
-          <Button
-            testID="submit"
-            kind="danger"
-            label={t('account.delete.button')}
-            busy={action.busy}
-            onPress={ask}
-          />
-        </>
-      }
+      footer={<SubmitFooter action={action} kind="danger" label={t('account.delete.button')} onPress={ask} />}
     >
       <Page reading>
         <Text>{t('account.delete.what')}</Text>

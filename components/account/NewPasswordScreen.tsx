@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { passwordSchema } from '@/lib/contract';
 import { resetPassword } from '@/lib/state/account';
+import { DoneScreen } from './DoneScreen';
 import { PasswordField } from './PasswordField';
-import { ProblemNotice } from './ProblemNotice';
+import { SubmitFooter } from './SubmitFooter';
 import { useAction } from './use-action';
 import { useChecked } from './use-checked';
 
@@ -19,6 +18,7 @@ export function NewPasswordScreen({ token }: { token: string }): ReactElement {
   const action = useAction();
   const [changed, setChanged] = useState(false);
   const title = t('account.reset.title');
+  const spent = action.problem === 'invalid_reset_token';
 
   async function save(): Promise<void> {
     const secret = password.check();
@@ -27,37 +27,22 @@ export function NewPasswordScreen({ token }: { token: string }): ReactElement {
 
   if (changed) {
     return (
-      <StackScreen title={title}>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          message={t('account.reset.done')}
-          action={{ label: t('account.mode.signIn'), onPress: () => router.replace('/sign-in') }}
-        />
-      </StackScreen>
+      <DoneScreen
+        title={title}
+        message={t('account.reset.done')}
+        action={{ label: t('account.mode.signIn'), onPress: () => router.replace('/sign-in') }}
+      />
     );
   }
   return (
     <StackScreen
       title={title}
       footer={
-        <>
-          <ProblemNotice problem={action.problem} />
-          {action.problem === 'invalid_reset_token' ? (
-            <Button
-              kind="action"
-              label={t('account.reset.newLink')}
-              onPress={() => router.replace('/reset-password')}
-            />
-          ) : (
-            <Button
-              testID="submit"
-              kind="action"
-              label={t('account.reset.save')}
-              busy={action.busy}
-              onPress={save}
-            />
-          )}
-        </>
+        <SubmitFooter
+          action={action}
+          label={spent ? t('account.reset.newLink') : t('account.reset.save')}
+          onPress={spent ? () => router.replace('/reset-password') : save}
+        />
       }
     >
       <Page reading>

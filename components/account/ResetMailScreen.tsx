@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -8,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { emailSchema } from '@/lib/contract';
 import { requestPasswordReset, useAccount } from '@/lib/state/account';
 import { EmailField } from './EmailField';
-import { ProblemNotice } from './ProblemNotice';
+import { SubmitFooter } from './SubmitFooter';
 import { useAction } from './use-action';
 import { useChecked } from './use-checked';
 
@@ -30,16 +29,11 @@ export function ResetMailScreen(): ReactElement {
     <StackScreen
       title={t('account.reset.title')}
       footer={
-        <>
-          <ProblemNotice problem={action.problem} />
-          <Button
-            testID="submit"
-            kind="action"
-            label={sent ? t('account.reset.sendAgain') : t('account.reset.send')}
-            busy={action.busy}
-            onPress={send}
-          />
-        </>
+        <SubmitFooter
+          action={action}
+          label={sent ? t('account.reset.sendAgain') : t('account.reset.send')}
+          onPress={send}
+        />
       }
     >
       <Page reading>

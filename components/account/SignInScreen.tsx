@@ -12,7 +12,7 @@ import { signInSchema, signUpSchema } from '@/lib/contract';
 import { signIn, signUp, useAccount, usePasswordResetOffered } from '@/lib/state/account';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
-import { ProblemNotice } from './ProblemNotice';
+import { SubmitFooter } from './SubmitFooter';
 import { useAction } from './use-action';
 import { useChecked } from './use-checked';
 import { useWhileShown } from './use-while-shown';
@@ -50,18 +50,7 @@ export function SignInScreen({ standIn }: SignInScreenProps): ReactElement {
   return (
     <StackScreen
       title={standIn?.title ?? t('account.title')}
-      footer={
-        <>
-          <ProblemNotice problem={action.problem} />
-          <Button
-            testID="submit"
-            kind="action"
-            label={t(`account.mode.${mode}`)}
-            busy={action.busy}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SubmitFooter action={action} label={t(`account.mode.${mode}`)} onPress={submit} />}
     >
       <Page reading>
         {status === 'expired' ? (

@@ -17,7 +17,7 @@ export function SignOutButton(): ReactElement | null {
 
   async function warnOrSignOut(): Promise<Outcome> {
     const unsent = await unsentBeforeSignOut();
-    if (unsent === 0) return signOut();
+    if (unsent === null) return signOut();
     setWarning({ open: true, unsent });
     return { ok: true };
   }
@@ -36,7 +36,9 @@ export function SignOutButton(): ReactElement | null {
         open={warning.open}
         onClose={close}
         title={t('account.unsentTitle')}
-        message={t('account.unsent', { count: warning.unsent })}
+        message={
+          warning.unsent > 0 ? t('account.unsent', { count: warning.unsent }) : t('account.unsentChanges')
+        }
         confirmLabel={t('account.signOutAnyway')}
         onConfirm={() => {
           close();

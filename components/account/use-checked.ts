@@ -16,8 +16,11 @@ export function useChecked(schema: z.ZodType<string>, initial = ''): Checked {
   const [value, setValue] = useState(initial);
   const [refused, setRefused] = useState<string | null>(null);
   const { data, error } = schema.safeParse(value);
-  const code = CODES.find((known) => known === error?.issues[0]?.message);
-  const message = value === '' ? t('account.required') : code && t(`errors.${code}`);
+  const issue = error?.issues[0];
+  const code = CODES.find((known) => known === issue?.message);
+  // The length of a new password is worth saying even of an empty field.
+  const asksForLength = issue?.code === 'too_small' && issue.minimum > 1;
+  const message = value === '' && !asksForLength ? t('account.required') : code && t(`errors.${code}`);
   return {
     field: { value, onChangeText: setValue, error: error && refused === value ? message : undefined },
     check() {

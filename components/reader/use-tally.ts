@@ -24,19 +24,15 @@ export interface Tally extends Counting {
 /** Counts the finished passes of one text. A count shows only after it is saved. */
 export function useTally(textId: string, openedFrom?: string): Tally {
   const counting = useCounting(textId, openedFrom);
-  const undoable = useUndoable({ textId });
+  const undoable = useUndoable(counting.target?.progress);
   const [sitting, setSitting] = useState(0);
   const [lastCounted, setLastCounted] = useState<string | null>(null);
   const [blessing, setBlessing] = useState<Blessing | null>(null);
-  const [failed, setFailed] = useState<{ problem: Problem; retry(): void }[]>([]);
+  const [failed, setFailed] = useState<{ problem: Problem; step: Completed | 'undo' }[]>([]);
 
   async function count(completed: Completed): Promise<void> {
     const outcome = await counting.record(completed.passId, completed.unit);
-    if (!outcome.ok)
-      return setFailed((before) => [
-        ...before,
-        { problem: outcome.problem, retry: () => void count(completed) },
-      ]);
+    if (!outcome.ok) return setFailed((before) => [...before, { problem: outcome.problem, step: completed }]);
     if (outcome.status === 'ignored') return;
     feelCount();
     setLastCounted(completed.passId);
@@ -50,12 +46,12 @@ export function useTally(textId: string, openedFrom?: string): Tally {
     if (!counting.target) return setSitting((before) => Math.max(0, before - 1));
     const outcome = undoable && (await undoRecitation(undoable));
     if (outcome && !outcome.ok)
-      setFailed((before) => [...before, { problem: outcome.problem, retry: () => void undo() }]);
+      setFailed((before) => [...before, { problem: outcome.problem, step: 'undo' }]);
   }
 
   function retryAll(): void {
     setFailed([]);
-    for (const { retry } of failed) retry();
+    for (const { step } of failed) void (step === 'undo' ? undo() : count(step));
   }
 
   return {

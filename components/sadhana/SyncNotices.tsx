@@ -4,7 +4,7 @@ import { openSignIn } from '@/components/account/open-sign-in';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressMark } from '@/components/ui/ProgressMark';
 import { useAccount } from '@/lib/state/account';
-import { syncNow, useSyncStatus } from '@/lib/state/sync-status';
+import { syncNow, useSyncStatus, useUnsent } from '@/lib/state/sync-status';
 
 export function SyncMark(): ReactElement | null {
   return useSyncStatus().phase === 'syncing' ? <ProgressMark /> : null;
@@ -14,7 +14,8 @@ export function SyncMark(): ReactElement | null {
 export function SyncNotices(): ReactElement | null {
   const { t } = useTranslation();
   const { status } = useAccount();
-  const { phase, unsent } = useSyncStatus();
+  const { phase } = useSyncStatus();
+  const unsent = useUnsent();
   if (status === 'expired') {
     return (
       <Notice
@@ -25,12 +26,12 @@ export function SyncNotices(): ReactElement | null {
       />
     );
   }
-  return phase === 'waiting' && unsent > 0 ? (
+  return phase === 'waiting' && unsent !== null ? (
     <Notice
       testID="unsent"
       tone="quiet"
       icon="cloud-offline-outline"
-      message={t('sadhana.unsent', { count: unsent })}
+      message={unsent > 0 ? t('sadhana.unsent', { count: unsent }) : t('sadhana.unsentChanges')}
       action={{ label: t('common.tryAgain'), onPress: syncNow }}
     />
   ) : null;

@@ -1,8 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProblemNotice } from '@/components/account/ProblemNotice';
+import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { useAction } from '@/components/account/use-action';
-import { Button } from '@/components/ui/Button';
 import { ChoiceGrid } from '@/components/ui/ChoiceGrid';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
@@ -49,18 +48,7 @@ export function MalaSheet({ progress, onCounted, ...sheet }: MalaSheetProps): Re
     <Sheet
       {...sheet}
       title={t('sankalp.mala.title')}
-      footer={
-        <>
-          <ProblemNotice problem={action.problem} />
-          <Button
-            testID="add-count"
-            kind="action"
-            label={t('sankalp.mala.add')}
-            busy={action.busy}
-            onPress={add}
-          />
-        </>
-      }
+      footer={<SubmitFooter action={action} testID="add-count" label={t('sankalp.mala.add')} onPress={add} />}
     >
       <Text variant="secondary" tone="quiet">
         {t('sankalp.mala.what')}

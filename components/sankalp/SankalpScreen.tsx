@@ -52,7 +52,7 @@ export function SankalpScreen({ id }: { id: string }): ReactElement {
               <Card>
                 <SankalpSummary progress={progress} />
                 <MalaCount progress={progress} />
-                <UndoCount sankalpId={sankalp.id} />
+                <UndoCount progress={progress} />
               </Card>
               <SyncNotices />
               <StandingTiles progress={progress} />

@@ -5,12 +5,13 @@ import { useAction } from '@/components/account/use-action';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { Recitation } from '@/lib/contract';
+import type { Progress } from '@/lib/sankalp';
 import { undoRecitation, useUndoable } from '@/lib/state/recitations';
 
 /** It asks about one named entry, so that a double tap cannot take back the one before it too. */
-export function UndoCount({ sankalpId }: { sankalpId: string }): ReactElement {
+export function UndoCount({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation();
-  const last = useUndoable({ sankalpId });
+  const last = useUndoable(progress);
   const [asked, setAsked] = useState<{ open: boolean; entry: Recitation } | null>(null);
   const action = useAction();
   return (

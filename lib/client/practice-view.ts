@@ -1,7 +1,8 @@
-import type { FestivalReminder, Profile, ReadingPosition } from '@/lib/contract';
+import type { FestivalReminder, Profile, ReadingPosition, Recitation } from '@/lib/contract';
 import type { Sankalp } from '@/lib/sankalp';
 import { winners, type DocumentKind, type Documents } from './documents';
 import { withItems, type AllCounts } from './ledger';
+import { standingRecitations } from './own-recitations';
 import { refusedItems, type RefusedItem } from './outbox';
 import { editsOf, type Snapshot } from './snapshot';
 
@@ -10,11 +11,15 @@ export interface PracticeView {
   /** Oldest first, without deleted ones. */
   sankalps: Sankalp[];
   counts: AllCounts;
+  /** Those made on this device that can still be undone, oldest first. */
+  undoable: Recitation[];
   profile: Profile | null;
   positions: ReadingPosition[];
   festivalReminders: FestivalReminder[];
   /** Recitations, undos and edits that only this device has. Reading positions are too slight to warn of. */
   unsent: number;
+  /** The figure to tell the user: a mala count is all its beads, and one that was undone is none. */
+  unsentRecitations: number;
   refused: RefusedItem[];
   /** False until the account's sankalps have been fetched once on this device. */
   fetched: boolean;
@@ -23,10 +28,12 @@ export interface PracticeView {
 export const EMPTY_VIEW: PracticeView = {
   sankalps: [],
   counts: {},
+  undoable: [],
   profile: null,
   positions: [],
   festivalReminders: [],
   unsent: 0,
+  unsentRecitations: 0,
   refused: [],
   fetched: false,
 };
@@ -39,6 +46,17 @@ const kept = <Item>(before: Item[], after: Item[]): Item[] => (sameItems(before,
 
 function current<Kind extends DocumentKind>(snapshot: Snapshot, kind: Kind): Documents[Kind][] {
   return winners(kind, [...snapshot.copies(kind), ...editsOf(snapshot, kind).map((edit) => edit.value)]);
+}
+
+function counted({
+  ledger,
+  countItems,
+}: Snapshot): Pick<PracticeView, 'counts' | 'undoable' | 'unsentRecitations'> {
+  return {
+    counts: withItems(ledger.counts, countItems),
+    undoable: standingRecitations(ledger.recent ?? [], countItems),
+    unsentRecitations: standingRecitations([], countItems).reduce((total, { count }) => total + count, 0),
+  };
 }
 
 /** Makes views whose parts keep their identity while unchanged, so that a screen renders only for its own. */
@@ -61,10 +79,9 @@ export function createViewer(): (snapshot: Snapshot) => PracticeView {
     const editedDocuments = new Set(edited.map(({ name }) => name.split(':', 3).join(':')));
 
     view = {
+      ...view,
       sankalps: kept(view.sankalps, sankalps),
-      counts: sameItems(sources, countSources)
-        ? view.counts
-        : withItems(snapshot.ledger.counts, snapshot.countItems),
+      ...(!sameItems(sources, countSources) && counted(snapshot)),
       profile: current(snapshot, 'profile')[0] ?? null,
       positions,
       festivalReminders: kept(view.festivalReminders, current(snapshot, 'festivalReminder')),

@@ -42,6 +42,8 @@ const ledgerSchema = z.object({
   counts: z.custom<Record<string, Counts>>(isRecordOf(isRecordOf(isRecordOf(Number.isInteger)))),
   /** Names of items that `counts` includes, but whose keys may have outlived a kill. */
   settled: z.array(z.string()),
+  /** This device's latest recitations among `counts`, oldest first, for Undo. */
+  recent: z.array(recitationSchema).optional(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 export const EMPTY_LEDGER: Ledger = { cursor: 0, counts: {}, settled: [] };

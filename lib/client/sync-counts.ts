@@ -5,7 +5,8 @@ import { sendable, settleCounts } from './settle-counts';
 import type { CountItem } from './stored-format';
 import type { UserStore } from './user-store';
 
-async function exchange(store: UserStore, api: Api, batch: CountItem[]): Promise<void> {
+/** Resolves to false if the whole request was refused. */
+async function exchange(store: UserStore, api: Api, batch: CountItem[]): Promise<boolean> {
   const { ledger } = store.snapshot();
   const body = {
     cursor: ledger.cursor,
@@ -18,6 +19,7 @@ async function exchange(store: UserStore, api: Api, batch: CountItem[]): Promise
     const refusal = { error: answer.refusal, wholeBatch: true };
     return { set: notingRefusals(snapshot, Object.fromEntries(batch.map(({ name }) => [name, refusal]))) };
   });
+  return 'reply' in answer;
 }
 
 /**
@@ -28,10 +30,11 @@ export async function syncCounts(store: UserStore, api: Api, pull: boolean): Pro
   const snapshot = store.snapshot();
   const items = sendable(snapshot);
   const wasRefused = (item: CountItem): boolean => item.name in snapshot.refusals;
+  let answered = false;
   for (const group of [items.filter((item) => !wasRefused(item)), items.filter(wasRefused)]) {
     for (let start = 0; start < group.length; start += LIMITS.batchItems) {
-      await exchange(store, api, group.slice(start, start + LIMITS.batchItems));
+      if (await exchange(store, api, group.slice(start, start + LIMITS.batchItems))) answered = true;
     }
   }
-  if (pull && items.length === 0) await exchange(store, api, []);
+  if (pull && !answered) await exchange(store, api, []);
 }

@@ -17,7 +17,7 @@ const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** Doubles with each failure. The random part keeps phones from returning together after an outage. */
-export function backoffMs(failures: number, random: number): number {
+function backoffMs(failures: number, random: number): number {
   return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.5 + random / 2);
 }
 

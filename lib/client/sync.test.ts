@@ -49,7 +49,8 @@ describe('what is made offline', () => {
   test('is sent parents first, and then only a tally is kept', async () => {
     await app.recite(sankalp);
     await app.recite(sankalp, { count: 108 });
-    expect(app.state.unsent).toBe(3);
+    await queueUndo(app.client.store(), await app.recite(sankalp));
+    expect(app.state).toMatchObject({ unsent: 5, unsentRecitations: 109 });
     await app.sync();
     expect(server.requests.slice(1, 3).map(({ route }) => route)).toEqual(['putSankalp', 'postRecitations']);
     expect([app.state.unsent, app.total(sankalp), keysWith(':out:')]).toEqual([0, 109, []]);
@@ -80,6 +81,19 @@ describe('what is made offline', () => {
     await app.sync();
     expect([app.total(sankalp), (await secondDevice()).total(sankalp)]).toEqual([0, 0]);
   });
+});
+
+test('Undo reaches sent and unsent recitations after a restart, each once', async () => {
+  const sent = await app.recite(sankalp, { count: 108, completedAt: new Date(NOW).toISOString() });
+  await app.sync();
+  const queued = await app.recite(sankalp, { completedAt: new Date(NOW + 1).toISOString() });
+  const restarted = await launch(phone);
+  expect(restarted.state.undoable).toEqual([sent, queued]);
+  await queueUndo(restarted.client.store(), sent);
+  expect(restarted.state.undoable).toEqual([queued]);
+  await restarted.sync();
+  expect([(await launch(phone)).state.undoable, restarted.total(sankalp)]).toEqual([[queued], 1]);
+  expect((await secondDevice()).state.undoable).toEqual([]);
 });
 
 describe('between devices', () => {
@@ -147,6 +161,19 @@ describe('a failure', () => {
       app.state.refused.map(({ name }) => name),
     );
     expect(app.state).toMatchObject({ refused: [], unsent: 0 });
+  });
+
+  test("of a whole batch holds back only its own period from the other device's counts", async () => {
+    await app.sync();
+    const other = await secondDevice();
+    await other.recite(sankalp, { periodKey: '2025-03-13', count: 108 });
+    await other.sync();
+    const behindFilter = await launch(phone, async (url, init) =>
+      String(init.body).includes('completedAt') ? new Response('', { status: 403 }) : server.fetch(url, init),
+    );
+    await behindFilter.recite(sankalp, { periodKey: '2025-03-14' });
+    await behindFilter.sync();
+    expect([behindFilter.total(sankalp), behindFilter.state.refused.length]).toEqual([109, 1]);
   });
 
   test('of a sankalp holds its recitations until the user tries it again', async () => {

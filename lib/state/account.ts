@@ -5,6 +5,7 @@ import { useContent } from './content';
 import { attempt, failed, practice, sendBriefly, usePractice, type Outcome } from './practice';
 import { reconcileReminders } from './reminder-schedule';
 import { useSettings } from './settings';
+import { unsentOf } from './sync-status';
 
 const DONE: Outcome = { ok: true };
 
@@ -26,10 +27,10 @@ function enter(route: 'signUp' | 'signIn', body: Credentials): Promise<Outcome> 
 export const signUp = (credentials: Credentials): Promise<Outcome> => enter('signUp', credentials);
 export const signIn = (credentials: Credentials): Promise<Outcome> => enter('signIn', credentials);
 
-/** Tries to send what is queued, and resolves to how much is left for the sign-out warning. */
-export async function unsentBeforeSignOut(): Promise<number> {
+/** Tries to send what is queued, and resolves to what is left, as `unsentOf` gives it. */
+export async function unsentBeforeSignOut(): Promise<number | null> {
   if (usePractice.getState().unsent > 0) await sendBriefly();
-  return usePractice.getState().unsent;
+  return unsentOf(usePractice.getState());
 }
 
 /** Works offline. What is unsent stays on this device until the same user signs in again. */

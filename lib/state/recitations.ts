@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import { queueRecitation, queueUndo } from '@/lib/client/outbox';
 import { LIMITS, type Recitation } from '@/lib/contract';
 import {
@@ -40,12 +39,7 @@ export interface Counted {
 /** `no_sankalp`: a full recitation with nowhere to go. `ignored`: not a recitation at all. */
 export type RecordOutcome = Counted | { ok: true; status: 'no_sankalp' | 'ignored' } | Failed;
 
-/** The recitations made since launch that are not undone, newest last. */
-const useMade = create<{ made: { textId: string; recitation: Recitation }[] }>(() => ({ made: [] }));
-const UNDO_DEPTH = 200;
 const usedIds = new Set<string>();
-
-export const forgetUndoable = (): void => useMade.setState({ made: [] });
 
 const countsOf = (sankalp: Sankalp): Counts => usePractice.getState().counts[sankalp.id] ?? NO_COUNTS;
 const progressAt = (sankalp: Sankalp, now: number): Progress =>
@@ -75,9 +69,6 @@ async function count(
   if (!outcome.ok) return outcome;
   if (blessed) sendSoon();
 
-  useMade.setState(({ made }) => ({
-    made: [...made.slice(-UNDO_DEPTH), { textId: sankalp.textId, recitation }],
-  }));
   const blessing = blessed
     ? { progress: progressAt(sankalp, now), streak: streakOf(sankalp, countsOf(sankalp), period.key).current }
     : null;
@@ -133,13 +124,13 @@ export async function addMalaCount(
   return count(targetOf(progress, sessionId, now, practiceCalendar().place.tz), newPassId(), amount, now);
 }
 
-/** The last recitation made since launch on a text or for a sankalp, while there is one to undo. */
-export function useUndoable(of: { textId: string } | { sankalpId: string }): Recitation | null {
-  return useMade(({ made }) => {
-    const mine = made.filter(({ textId, recitation }) =>
-      'textId' in of ? textId === of.textId : recitation.sankalpId === of.sankalpId,
+/** This device's last recitation in the period on show. An earlier period's would be taken back unseen. */
+export function useUndoable(progress: Progress | undefined): Recitation | null {
+  return usePractice(({ undoable }) => {
+    const shown = undoable.filter(
+      ({ sankalpId, periodKey }) => sankalpId === progress?.sankalp.id && periodKey === progress.period.key,
     );
-    return mine[mine.length - 1]?.recitation ?? null;
+    return shown[shown.length - 1] ?? null;
   });
 }
 
@@ -151,7 +142,5 @@ export async function undoRecitation(recitation: Recitation): Promise<Outcome> {
   undoneIds.add(recitation.id);
   const outcome = await saving((store) => queueUndo(store, recitation));
   if (!outcome.ok) undoneIds.delete(recitation.id);
-  else
-    useMade.setState(({ made }) => ({ made: made.filter((entry) => entry.recitation.id !== recitation.id) }));
   return outcome;
 }

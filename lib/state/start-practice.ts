@@ -1,7 +1,6 @@
 import type { Unsubscribe } from '@/lib/client/ports';
-import { openClient, usePractice } from './practice';
+import { openClient } from './practice';
 import { followProfile } from './profile-sync';
-import { forgetUndoable } from './recitations';
 import { keepReminders, reconcileSoon, reportReminders } from './reminder-upkeep';
 import { ports } from './runtime';
 import { syncNow } from './sync-status';
@@ -32,13 +31,11 @@ export async function startPractice(): Promise<void> {
     }, 50);
   };
 
-  forgetUndoable();
   stops = [
     () => client.session()?.stop(),
     followProfile(),
     keepReminders(),
     tabs.subscribe(reloadSoon),
-    usePractice.subscribe((state, before) => state.user?.id !== before.user?.id && forgetUndoable()),
     connectivity.subscribe((online) => online && void syncNow()),
     lifecycle.subscribe((foreground) => {
       if (foreground) reconcileSoon();

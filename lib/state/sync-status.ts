@@ -4,12 +4,18 @@ import { discardItems, retryItems, type RefusedItem } from '@/lib/client/outbox'
 import { practice, saving, usePractice, type Outcome } from './practice';
 
 export type { RefusedItem };
-export type SyncStatus = Pick<ClientState, 'phase' | 'unsent' | 'refused' | 'fetched'>;
+export type SyncStatus = Pick<ClientState, 'phase' | 'refused' | 'fetched'>;
 
 export function useSyncStatus(): SyncStatus {
-  return usePractice(
-    useShallow(({ phase, unsent, refused, fetched }) => ({ phase, unsent, refused, fetched })),
-  );
+  return usePractice(useShallow(({ phase, refused, fetched }) => ({ phase, refused, fetched })));
+}
+
+/** How many recitations only this device has: 0 when other changes are all that waits, null when nothing does. */
+export const unsentOf = ({ unsent, unsentRecitations }: ClientState): number | null =>
+  unsent > 0 ? unsentRecitations : null;
+
+export function useUnsent(): number | null {
+  return usePractice(unsentOf);
 }
 
 /** Sends and fetches now. It never rejects: a failure shows as the phase `waiting`. */
