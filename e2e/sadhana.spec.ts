@@ -152,6 +152,21 @@ test('acceptance 11: a recitation made offline syncs on reconnecting, counted on
   expect(await storedTotal(account)).toBe(1);
 });
 
+test('a mantra starts at one mala, which splits in two, and a late weekly one is due by Sunday', async ({
+  page,
+  backend,
+}) => {
+  await signUpWith(page, backend, { sankalps: [{ cadence: 'weekly', weekday: 2 }] });
+  await openApp(page, '/sadhana');
+  await expect(page.getByTestId('sankalp-row')).toContainText('Due by Sun, 16 Mar');
+  await page.getByTestId('new-sankalp').click();
+  await page.getByTestId('text-field').click();
+  await page.getByTestId('choose-om-namah-shivaya').click();
+  await page.getByRole('switch', { name: 'Morning and evening' }).click();
+  await page.getByTestId('save').click();
+  await expect(shown(page, 'sankalp-row')).toContainText(/Morning 0 \/ 54.*Evening 0 \/ 54/);
+});
+
 test('a slow backend leaves the cached copy up, with a progress mark', async ({ page, backend }) => {
   await signUpWith(page, backend, { sankalps: [JAPA] });
   await openApp(page, '/sadhana');

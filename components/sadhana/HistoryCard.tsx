@@ -17,7 +17,7 @@ export function HistoryCard({ sankalps }: { sankalps: Progress[] }): ReactElemen
         <View
           role="radiogroup"
           aria-label={t('sankalp.title')}
-          className="flex-row flex-wrap gap-2 px-4 pt-3"
+          className="flex-row flex-wrap gap-2 px-4 pb-1 pt-3"
         >
           {sankalps.map(({ sankalp: { id, name } }) => (
             <Chip key={id} label={name} selected={id === shown.id} onPress={() => setChosenId(id)} />

@@ -5,6 +5,7 @@ import { EMPTY_DRAFT } from '@/lib/sankalp';
 import { useAccount } from '@/lib/state/account';
 import { useLocalizer } from '@/lib/state/wording';
 import { SankalpForm } from './SankalpForm';
+import { withText } from './with-text';
 import { useText } from './use-text';
 
 /** Sign-in stands in for the form until there is an account, so the chosen text is still there afterwards. */
@@ -18,6 +19,6 @@ export function NewSankalpScreen({ textId }: { textId?: string }): ReactElement 
       standIn={{ title: t('sankalp.new'), reason: t('sankalp.signInFirst'), offersSignUp: true }}
     />
   ) : (
-    <SankalpForm initial={text ? { ...EMPTY_DRAFT, textId: text.id, name: own(text.title) } : EMPTY_DRAFT} />
+    <SankalpForm initial={text ? { ...withText(EMPTY_DRAFT, text), name: own(text.title) } : EMPTY_DRAFT} />
   );
 }

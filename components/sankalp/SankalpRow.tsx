@@ -40,6 +40,11 @@ export function SankalpRow({ progress, stacked }: SankalpRowProps): ReactElement
         <CountRing {...progress} size={cramped ? 88 : 60} />
         <View className={cramped ? 'w-full' : 'flex-1'}>
           <Text variant="heading">{sankalp.name}</Text>
+          {met && (
+            <Text variant="secondary" weight="semibold" tone="good">
+              {t('sankalp.history.outcome.met')}
+            </Text>
+          )}
           {lines.map((line) => (
             <Text key={line} variant="secondary" tone="quiet">
               {line}

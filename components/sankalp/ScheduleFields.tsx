@@ -4,7 +4,7 @@ import { ChoiceGrid } from '@/components/ui/ChoiceGrid';
 import { Labelled } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { CADENCES, PAKSHAS, type DraftField } from '@/lib/sankalp';
+import { CADENCES, PAKSHAS, withSplit, type DraftField } from '@/lib/sankalp';
 import { useNames } from '@/lib/state/names';
 import { useDates } from '@/lib/state/wording';
 import type { Draft } from './use-draft';
@@ -92,7 +92,7 @@ export function ScheduleFields(form: Draft): ReactElement {
           label={t('sankalp.form.split')}
           summary={t('sankalp.form.splitHint')}
           value={draft.split}
-          onChange={(split) => change({ split }, ...SESSION_FIELDS)}
+          onChange={(split) => change(withSplit(draft, split), ...SESSION_FIELDS)}
         />
       )}
     </>

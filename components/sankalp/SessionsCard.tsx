@@ -53,7 +53,12 @@ export function SessionsCard({ progress: { sankalp, sessions } }: { progress: Pr
                   <View className="flex-1">
                     <ProgressBar share={done.count / done.goal} height={6} />
                   </View>
-                  <Text variant="secondary" weight="semibold" tone={done.met ? 'good' : 'accent'}>
+                  <Text
+                    variant="secondary"
+                    weight="semibold"
+                    tone={done.met ? 'good' : 'accent'}
+                    className="min-w-16 text-right"
+                  >
                     {t('reader.countOfGoal', { done: done.count, goal: done.goal })}
                   </Text>
                 </View>

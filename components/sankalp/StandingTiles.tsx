@@ -9,17 +9,22 @@ import { useCity } from '@/lib/state/settings';
 import { useDates } from '@/lib/state/wording';
 
 export function StandingTiles({ progress }: { progress: Progress }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const dates = useDates();
   const { tz } = useCity();
   const { current, best, total } = useStanding(progress);
   const { cadence, createdAt } = progress.sankalp;
   const periods = (count: number): string => t(`sankalp.periods.${cadence}`, { count });
+  // Latin digits in both languages; Hindi groups them by the lakh.
   return (
     <Columns>
       <Tile testID="current-streak" caption={t('sankalp.currentStreak')} value={periods(current)} />
       <Tile testID="best-streak" caption={t('sankalp.bestStreak')} value={periods(best)} />
-      <Tile testID="total" caption={t('sankalp.total')} value={String(total)} />
+      <Tile
+        testID="total"
+        caption={t('sankalp.total')}
+        value={total.toLocaleString(i18n.language === 'hi' ? 'en-IN' : 'en-US')}
+      />
       <Tile caption={t('sankalp.began')} value={dates.medium(dateAt(Date.parse(createdAt), tz))} />
     </Columns>
   );

@@ -8,6 +8,7 @@ import { useLocalizer } from '@/lib/state/wording';
 import { TextField } from './TextField';
 import type { Draft } from './use-draft';
 import { useText } from './use-text';
+import { withText } from './with-text';
 
 /** The name, the text, and for a paath what one recitation is. */
 export function SubjectFields({ draft, change, errorOf }: Draft): ReactElement {
@@ -15,11 +16,11 @@ export function SubjectFields({ draft, change, errorOf }: Draft): ReactElement {
   const { own } = useLocalizer();
   const text = useText(draft.textId);
 
-  function choose({ id, title, category }: CatalogueEntry): void {
-    change({ textId: id, ...(category !== 'paath' && { unit: 'reading' }) }, 'textId');
+  function choose(chosen: CatalogueEntry): void {
+    change(withText(draft, chosen), 'textId');
     // The title names the sankalp until the user gives it a name of their own.
     if (draft.name.trim() === '' || (text && draft.name === own(text.title)))
-      change({ name: own(title) }, 'name');
+      change({ name: own(chosen.title) }, 'name');
   }
 
   return (

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { minutesOfTime, type Progress, type Schedule } from '@/lib/sankalp';
 import { useToday } from '@/lib/state/clock';
 import { useNames } from '@/lib/state/names';
+import { useCity } from '@/lib/state/settings';
 import { useDates } from '@/lib/state/wording';
-import { formatMinutes } from '@/lib/time';
+import { dateAt, formatMinutes } from '@/lib/time';
 
 const TITHIS_IN_PAKSHA = 15;
 
@@ -15,7 +16,7 @@ export interface SankalpWording {
   tithi(place: number, paksha: Schedule['paksha']): string;
   /** "Every day", "Every week, on Tuesday" */
   schedule(schedule: Schedule): string;
-  /** "Due today", "Next due Tue, 18 Mar", "Paused" */
+  /** "Due today", "Due by Sun, 16 Mar", "Next due Tue, 18 Mar", "Paused" */
   due(progress: Progress): string;
 }
 
@@ -24,6 +25,7 @@ export function useSankalpWording(): SankalpWording {
   const dates = useDates();
   const names = useNames();
   const today = useToday();
+  const { tz } = useCity();
   const tithi: SankalpWording['tithi'] = (place, paksha) =>
     names.tithi(paksha === 'krishna' ? place + TITHIS_IN_PAKSHA : place);
   return {
@@ -34,8 +36,12 @@ export function useSankalpWording(): SankalpWording {
         paksha: paksha && names.paksha(paksha),
         tithi: place && tithi(place, paksha),
       }),
-    due({ sankalp: { status }, nextDue }) {
+    due({ sankalp: { status, cadence }, nextDue, period }) {
       if (status !== 'active') return t(`sankalp.status.${status}`);
+      // Once its weekday has passed, a weekly sankalp can still be met until Sunday ends.
+      const lastDay = dateAt(period.end - 1, tz);
+      if (cadence === 'weekly' && nextDue === today && today > period.dueDays[0] && today < lastDay)
+        return t('sankalp.dueBy', { date: dates.short(lastDay) });
       return !nextDue || nextDue === today
         ? t('sankalp.dueToday')
         : t('sankalp.nextDue', { date: dates.short(nextDue) });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { draftOf, parseCount, sankalpFromDraft, type SankalpDraft } from './draft';
+import { draftOf, goalOf, parseCount, sankalpFromDraft, withSplit, type SankalpDraft } from './draft';
 import { draftErrors } from './draft-errors';
 import { sankalpSchema } from './schema';
 import { aDraft, aSankalp, aSession, at, IN_DELHI } from './testing/builders';
@@ -10,6 +10,16 @@ function errorsOf(fields: Partial<SankalpDraft>) {
   const result = sankalpFromDraft(aDraft(fields), context);
   return result.ok ? {} : result.errors;
 }
+
+test.each([
+  [108, '54', '54'],
+  [11, '6', '5'],
+  [1, '1', '1'],
+])('a goal of %i splits into %s and %s, and joins again', (goal, morning, evening) => {
+  const split = withSplit(aDraft({ single: aSession(goal) }), true);
+  expect([split.morning.count, split.evening.count]).toEqual([morning, evening]);
+  expect(goalOf(withSplit(split, false))).toBe(goal);
+});
 
 describe('the name', () => {
   test('is trimmed, and pasted line breaks become spaces', () => {

@@ -73,6 +73,26 @@ export function goalOf(draft: SankalpDraft): number {
   return slotsOf(draft).reduce((sum, slot) => sum + (parseCount(draft[slot].count) ?? 0), 0);
 }
 
+/** Splits or joins the day's sessions, keeping the goal where it can. The morning takes the odd one. */
+export function withSplit(draft: SankalpDraft, split: boolean): SankalpDraft {
+  const goal = goalOf(draft);
+  const next = { ...draft, split };
+  if (goal === goalOf(next) || goal < 2) return next;
+  const counting = (slot: SessionSlot, count: number): SessionDraft => ({
+    ...draft[slot],
+    count: String(count),
+  });
+  if (split) {
+    return {
+      ...next,
+      morning: counting('morning', Math.ceil(goal / 2)),
+      evening: counting('evening', Math.floor(goal / 2)),
+    };
+  }
+  // Two sessions of one are only what splitting a goal of one gave.
+  return goal === 2 && goalOf(next) === 1 ? next : { ...next, single: counting('single', goal) };
+}
+
 function termsOf(draft: SankalpDraft, { existing, newId }: DraftContext): SankalpTerms {
   // Ids go by position, so today's count stays with the morning when a sankalp is split or joined.
   const sessions = slotsOf(draft).map((slot, index): SankalpSession => ({

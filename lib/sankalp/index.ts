@@ -1,13 +1,12 @@
-export { countsOf, isMet, lifetimeTotal, type Counts, type Tally } from './counts';
+export { countsOf, isMet, lifetimeTotal, type Counts } from './counts';
 export * from './draft';
 export * from './draft-errors';
 export { asDeleted, winningSankalp, withStatus, withZoneChange } from './edit';
 export { historyOf, type HistoryEntry, type Outcome } from './history';
-export { MAX_GOAL, MAX_NAME_LENGTH } from './limits';
-export { nameLength } from './name';
-export { currentPeriod, periodOf, type Period, type PracticeCalendar } from './period';
-export { isPeriodKey, type PeriodKey, type Schedule } from './period-key';
-export { progressOf, sessionProgress, type Progress, type SessionProgress } from './progress';
+export { MAX_GOAL } from './limits';
+export { currentPeriod, periodOf, type PracticeCalendar } from './period';
+export { type PeriodKey, type Schedule } from './period-key';
+export { progressOf, sessionProgress, type Progress } from './progress';
 export * from './schema';
 export { minutesOfTime, timeOfMinutes } from './session-time';
 export { stampAfter } from './stamp';

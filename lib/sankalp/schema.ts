@@ -22,8 +22,8 @@ export type SankalpErrorCode = (typeof SANKALP_ERROR_CODES)[number];
 
 export const CADENCES = ['daily', 'weekly', 'monthly'] as const;
 export const PAKSHAS = ['shukla', 'krishna'] as const;
-export const SANKALP_STATUSES = ['active', 'paused', 'archived'] as const;
-export const SESSION_SLOTS = ['morning', 'evening', 'single'] as const;
+const SANKALP_STATUSES = ['active', 'paused', 'archived'] as const;
+const SESSION_SLOTS = ['morning', 'evening', 'single'] as const;
 /** What one recitation of a paath is. Any other text counts readings. */
 export const COUNT_UNITS = ['reading', 'chapter'] as const;
 
@@ -43,7 +43,7 @@ export const periodKeySchema = z.string(INVALID).refine(isPeriodKey, INVALID);
 const range = z.object({ from: periodKeySchema, to: periodKeySchema.nullable() }, INVALID);
 const sessionCount = wholeNumber(1, MAX_GOAL, 'count_out_of_range');
 
-export const sessionSchema = z.object(
+const sessionSchema = z.object(
   {
     id,
     slot: z.enum(SESSION_SLOTS, INVALID),
