@@ -4,10 +4,10 @@ import { clientOf, signIn, signUp } from '@/server/testing/client';
 import { startMailbox } from '@/server/testing/mailbox';
 import { aSession, PASSWORD, signInThroughForm, signUpWith, storedTotal } from './support/account';
 import { openApp } from './support/app';
+import { press } from './support/find';
 import { expect, test } from './support/test';
 
 const JAPA = { name: 'Japa', textId: 'om-namah-shivaya', single: aSession(3) };
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 test('a guest who asks for a sankalp makes an account, and finds the text still chosen', async ({ page }) => {
   await openApp(page, '/sankalp/new?text=hanuman-chalisa');

@@ -1,13 +1,11 @@
 import { startStandIn } from '@/server/stand-in';
 import { addCounts, aSession, signInThroughForm, signUpWith, storedTotal } from './support/account';
 import { openApp } from './support/app';
+import { press, shown } from './support/find';
 import { expect, test } from './support/test';
 
 const JAPA = { name: 'Japa', textId: 'om-namah-shivaya', single: aSession(3, '06:00', false) };
 
-// Screens lower in the stack stay in the page, hidden.
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).last().click();
 const ring = (page, name) => page.getByRole('img', { name, exact: true }).last();
 const sankalpsOf = async (account) => (await account.call('listSankalps')).sankalps;

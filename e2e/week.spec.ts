@@ -1,5 +1,6 @@
 import { aSession, signInThroughForm, signUpWith, storedTotal } from './support/account';
 import { openApp } from './support/app';
+import { press, shown } from './support/find';
 import { currentLine, expectLine, forward } from './support/reader';
 import { expect, test } from './support/test';
 
@@ -13,9 +14,6 @@ const JAPA = {
   evening: aSession(54, '19:00'),
 };
 
-// Screens lower in the stack stay in the page, hidden.
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const disconnect = (page) => page.route('**/api/**', (route) => route.abort());
 
 async function secondDevice(browser, backend, email, now) {

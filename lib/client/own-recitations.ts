@@ -4,13 +4,19 @@ import type { CountItem } from './stored-format';
 /** How many sent recitations the ledger keeps whole, so that Undo outlives a restart: one mala. */
 export const UNDO_DEPTH = 108;
 
-/** `earlier` and the recitations among `items`, less those that `items` undo. Oldest first. */
+/** `earlier` and the recitations among `items`, less those that `items` undo. */
 export function standingRecitations(
   earlier: readonly Recitation[],
   items: readonly CountItem[],
 ): Recitation[] {
   const undone = new Set(items.filter(({ kind }) => kind === 'undo').map(({ value }) => value.id));
-  return [...earlier, ...items.map(({ value }) => value)]
-    .filter(({ id }) => !undone.has(id))
-    .sort((a, b) => Number(a.completedAt > b.completedAt) - Number(a.completedAt < b.completedAt));
+  const all = earlier.concat(items.map(({ value }) => value));
+  return undone.size === 0 ? all : all.filter(({ id }) => !undone.has(id));
+}
+
+/** Storage lists the queue in no fixed order. */
+export function oldestFirst(recitations: readonly Recitation[]): Recitation[] {
+  return [...recitations].sort(
+    (a, b) => Number(a.completedAt > b.completedAt) - Number(a.completedAt < b.completedAt),
+  );
 }

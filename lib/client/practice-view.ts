@@ -11,7 +11,7 @@ export interface PracticeView {
   /** Oldest first, without deleted ones. */
   sankalps: Sankalp[];
   counts: AllCounts;
-  /** Those made on this device that can still be undone, oldest first. */
+  /** Those made on this device that can still be undone. */
   undoable: Recitation[];
   profile: Profile | null;
   positions: ReadingPosition[];

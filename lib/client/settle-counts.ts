@@ -1,6 +1,6 @@
 import type { RecitationReply, Tally } from '@/lib/contract';
 import { withItems, withTallies } from './ledger';
-import { standingRecitations, UNDO_DEPTH } from './own-recitations';
+import { oldestFirst, standingRecitations, UNDO_DEPTH } from './own-recitations';
 import { notingRefusals } from './refusals';
 import { editsOf, type Snapshot } from './snapshot';
 import { countName, type CountItem, type Ledger, type Refusals } from './stored-format';
@@ -52,7 +52,7 @@ export function settleCounts(snapshot: Snapshot, asked: Ledger, reply: Recitatio
   const done = snapshot.countItems.filter(({ name }) => accepted.has(name));
   const unanswered = sendable(snapshot).filter(({ name }) => !accepted.has(name) && !(name in refused));
   const settled = [...ledger.settled.filter(snapshot.has), ...done.map(({ name }) => name)];
-  const recent = standingRecitations(ledger.recent ?? [], done).slice(-UNDO_DEPTH);
+  const recent = oldestFirst(standingRecitations(ledger.recent ?? [], done)).slice(-UNDO_DEPTH);
 
   let next: Ledger;
   if (ledger === asked && unanswered.length === 0) {

@@ -127,10 +127,12 @@ export async function addMalaCount(
 /** This device's last recitation in the period on show. An earlier period's would be taken back unseen. */
 export function useUndoable(progress: Progress | undefined): Recitation | null {
   return usePractice(({ undoable }) => {
-    const shown = undoable.filter(
-      ({ sankalpId, periodKey }) => sankalpId === progress?.sankalp.id && periodKey === progress.period.key,
-    );
-    return shown[shown.length - 1] ?? null;
+    let last: Recitation | null = null;
+    for (const entry of undoable) {
+      if (entry.sankalpId !== progress?.sankalp.id || entry.periodKey !== progress.period.key) continue;
+      if (!last || entry.completedAt >= last.completedAt) last = entry;
+    }
+    return last;
   });
 }
 
