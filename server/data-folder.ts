@@ -15,7 +15,7 @@ export function readOrCreateSecret(folder: string): string {
     preparePrivateFolder(folder);
     // Linked into place, so that processes which start together all read one complete secret.
     const draft = `${path}.${randomBytes(6).toString('hex')}`;
-    writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600 });
+    writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
     try {
       linkSync(draft, path);
     } catch (error) {
