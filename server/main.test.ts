@@ -127,6 +127,17 @@ test.runIf(TEST_DATABASE_URL)(
   },
 );
 
+test.runIf(TEST_DATABASE_URL)('a taken port and a database that refuses are each explained', async () => {
+  const { port } = new URL((await serve()).url);
+  const failure = async (): Promise<string> =>
+    (await runPanchang(['serve', '--port', port, '--data', folder], { DATABASE_URL: postgres!.url })).stderr;
+  expect(await failure()).toContain(`port ${port} is in use`);
+
+  const name = new URL(postgres!.url).pathname.slice(1);
+  await runSql(TEST_DATABASE_URL!, `ALTER DATABASE ${name} SET default_transaction_read_only = on`);
+  expect(await failure()).toMatch(/cannot use the database at DATABASE_URL: .*read-only transaction/);
+});
+
 test.each([
   [['--port', '70000'], {}, /^panchang: .*from 0 to 65535\.\n$/],
   [['--web', 'docs'], {}, /^panchang: .*docs holds no index\.html\n$/],

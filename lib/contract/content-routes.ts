@@ -21,11 +21,6 @@ export const publishedFestivalSchema = festivalSchema.safeExtend({ revision });
 export const publishedEclipseSchema = eclipseSchema.extend({ revision });
 export type PublishedText = z.infer<typeof publishedTextSchema>;
 export type PublishedChapter = z.infer<typeof publishedChapterSchema>;
-export type PublishedFestival = z.infer<typeof publishedFestivalSchema>;
-export type PublishedEclipse = z.infer<typeof publishedEclipseSchema>;
-
-export const capabilitiesSchema = z.object({ passwordReset: z.boolean() });
-export type Capabilities = z.infer<typeof capabilitiesSchema>;
 
 export const contentRoutes = {
   listTexts: {
@@ -72,7 +67,7 @@ export const contentRoutes = {
     path: '/api/capabilities',
     access: 'public',
     summary: 'The optional features that this server has',
-    reply: capabilitiesSchema,
+    reply: z.object({ passwordReset: z.boolean() }),
   },
   getHealth: {
     method: 'GET',

@@ -2,11 +2,17 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { describeFailure, type Log } from '../log';
-import { DRIZZLE_OPTIONS, MIGRATION_LOCK, type Database } from './database';
+import { causeCode, DRIZZLE_OPTIONS, MIGRATION_LOCK, type Database } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
 /** A process that hangs inside a transaction must not hold its user's lock for good. */
 const IDLE_TRANSACTION_MS = 30_000;
+
+/** Drizzle puts the query in place of the database's words, and a host with two addresses fails with none. */
+function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? reasonOf(error.cause) : error.message || (causeCode(error) ?? error.name);
+}
 
 export async function openPostgres(url: string, migrationsFolder: string, log: Log): Promise<Database> {
   const pool = new pg.Pool({
@@ -29,7 +35,7 @@ export async function openPostgres(url: string, migrationsFolder: string, log: L
     }
   } catch (error) {
     await pool.end();
-    throw error;
+    throw new Error(`cannot use the database at DATABASE_URL: ${reasonOf(error)}`, { cause: error });
   }
   return { db: drizzle(pool, DRIZZLE_OPTIONS), close: () => pool.end() };
 }

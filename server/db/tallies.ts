@@ -6,7 +6,7 @@ import { tally } from './schema';
 // The only writers of `recitation`, `undone_recitation` and `tally`. Each changes rows and tallies in one
 // statement, and moves a tally only by the rows that it really added or removed. Callers hold the user's lock.
 
-export interface Change {
+interface Change {
   userId: string;
   revision: number;
 }
@@ -70,14 +70,27 @@ export async function latestRevision(db: Db, userId: string): Promise<number> {
   return row?.revision ?? 0;
 }
 
-export function talliesAfter(db: Db, userId: string, revision: number): Promise<Tally[]> {
-  return db
+/** One row for each session: years of tallies arrive faster as JSON than as a row each. */
+async function talliesWhere(db: Db, userId: string, condition: SQL): Promise<Tally[]> {
+  const sessions = await db
     .select({
       sankalpId: tally.sankalpId,
       sessionId: tally.sessionId,
-      periodKey: tally.periodKey,
-      count: tally.count,
+      counts: sql<[string, number][]>`json_agg(json_build_array(${tally.periodKey}, ${tally.count}))`,
     })
     .from(tally)
-    .where(and(eq(tally.userId, userId), gt(tally.revision, revision)));
+    .where(and(eq(tally.userId, userId), condition))
+    .groupBy(tally.sankalpId, tally.sessionId);
+  return sessions.flatMap(({ sankalpId, sessionId, counts }) =>
+    counts.map(([periodKey, count]) => ({ sankalpId, sessionId, periodKey, count })),
+  );
+}
+
+export function talliesAfter(db: Db, userId: string, revision: number): Promise<Tally[]> {
+  return talliesWhere(db, userId, gt(tally.revision, revision));
+}
+
+/** Those whose key sorts at or after `periodKey`, in the order that JavaScript gives strings. */
+export function talliesFrom(db: Db, userId: string, periodKey: string): Promise<Tally[]> {
+  return talliesWhere(db, userId, sql`${tally.periodKey} COLLATE "C" >= ${periodKey}`);
 }

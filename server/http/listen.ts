@@ -21,7 +21,11 @@ export async function listen(
   handlerAt: (url: string) => FetchHandler,
 ): Promise<Listener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }).listen(port, host);
-  await once(server, 'listening');
+  await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new Error(`port ${port} is in use; choose another with --port or PORT`)
+      : error;
+  });
   const url = `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
   const handle = handlerAt(url);
   server.on(

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Reminder, ReminderReport } from '@/lib/contract';
 import { nextReminders, type NextReminder } from '@/lib/reminders';
 import { reminder } from '../db/schema';
@@ -24,24 +24,21 @@ export function syncReminders(
   reports: ReminderReport[],
 ): Promise<Reminder[]> {
   return asUser(db, userId, async (tx) => {
-    const { calendar, sankalps } = await readPractice(tx, userId);
-    const upcoming = calendar
-      ? sankalps.flatMap(({ sankalp, counts }) => nextReminders(sankalp, counts, clock(), calendar))
-      : [];
+    const now = clock();
+    const upcoming = (await readPractice(tx, userId, now, 'current')).flatMap(
+      ({ sankalp, counts, calendar }) => nextReminders(sankalp, counts, now, calendar),
+    );
     const rows = await tx.select().from(reminder).where(eq(reminder.userId, userId)).orderBy(reminder.id);
+    const stored = rows.map(({ userId: _owner, ...row }) => row);
+    const reminders = stored.map((row) => {
+      const report = reports.find(({ sessionId }) => sessionId === row.sessionId);
+      const next = upcoming.find(({ sessionId }) => sessionId === row.sessionId);
+      return report ? { ...row, ...report } : next ? movedTo(row, next) : row;
+    });
 
-    const reminders: Reminder[] = [];
-    for (const { userId: _owner, ...stored } of rows) {
-      const report = reports.find(({ sessionId }) => sessionId === stored.sessionId);
-      const next = upcoming.find(({ sessionId }) => sessionId === stored.sessionId);
-      const current = report ? { ...stored, ...report } : next ? movedTo(stored, next) : stored;
-      if (!isDeepStrictEqual(current, stored)) {
-        await tx
-          .update(reminder)
-          .set(current)
-          .where(and(eq(reminder.userId, userId), eq(reminder.id, stored.id)));
-      }
-      reminders.push(current);
+    if (!isDeepStrictEqual(reminders, stored)) {
+      await tx.delete(reminder).where(eq(reminder.userId, userId));
+      await tx.insert(reminder).values(reminders.map((row) => ({ ...row, userId })));
     }
     return reminders;
   });

@@ -10,10 +10,16 @@ export interface ServeProcess {
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
 
+const FROM_SOURCE = ['--import', 'tsx', 'cli/main.ts'];
+
 /** `panchang …` in a single process, so that a signal reaches the server itself. */
-export function spawnPanchang(args: string[], environment: Environment = {}): ChildProcessWithoutNullStreams {
+function spawnPanchang(
+  args: string[],
+  environment: Environment = {},
+  entry = FROM_SOURCE,
+): ChildProcessWithoutNullStreams {
   const env = { ...process.env, DATABASE_URL: '', AUTH_SECRET: '', SMTP_URL: '', ...environment };
-  return spawn(process.execPath, ['--import', 'tsx', 'cli/main.ts', ...args], { env });
+  return spawn(process.execPath, [...entry, ...args], { env });
 }
 
 export async function runPanchang(
@@ -35,8 +41,9 @@ export async function startServeProcess(
   dataFolder: string,
   environment?: Environment,
   options: string[] = [],
+  entry = FROM_SOURCE,
 ): Promise<ServeProcess> {
-  const child = spawnPanchang(['serve', '--port', '0', '--data', dataFolder, ...options], environment);
+  const child = spawnPanchang(['serve', '--port', '0', '--data', dataFolder, ...options], environment, entry);
   const exit = once(child, 'exit').then(([status]) => status as number | null);
   const complaint = text(child.stderr);
   const url = await new Promise<string>((resolve, reject) => {
