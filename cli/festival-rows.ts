@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import rules from '@/content/festivals/rules.json';
 import { type Festival, festivalSchema } from '@/lib/festivals';
+import { findNamed } from './typed-name';
 
 const bundled = rules as Festival[];
 
@@ -38,12 +39,8 @@ export function readFestivals({ id, preview }: { id?: string; preview?: string }
       throw new Error(`${rowId} counts from "${rule.festival}", which is unknown or itself relative`);
     }
   }
-  if (id !== undefined && !rows.has(id)) {
-    const similar = [...rows.keys()].filter((known) => known.includes(id.toLowerCase().slice(0, 4)));
-    throw new Error(
-      `no observance has the id "${id}"${similar.length > 0 ? `: try ${similar.join(', ')}` : ''}`,
-    );
-  }
   const all = [...rows.values()];
-  return { all, shown: new Set(id === undefined ? (previewed ?? all).map((row) => row.id) : [id]) };
+  const shown =
+    id === undefined ? (previewed ?? all) : [findNamed(all, id, 'observance', ({ name }) => name)];
+  return { all, shown: new Set(shown.map((row) => row.id)) };
 }

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { version } from '@/package.json';
 import { addConsoleCommand } from './commands/console';
 import { addDayCommand } from './commands/day';
 import { addEclipsesCommand } from './commands/eclipses';
@@ -12,6 +13,7 @@ import { reportFailure } from './output';
 
 const program = new Command('panchang')
   .description('The Hindu calendar for any place, and the server behind the app.')
+  .version(version)
   .configureOutput({ outputError: (message) => reportFailure(message.replace(/^error: /, '')) });
 
 addDayCommand(program);

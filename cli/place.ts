@@ -53,7 +53,8 @@ async function cityPlace(name: string): Promise<NamedPlace> {
 
   const [nearMiss] = searchCities(cities, name, 1);
   const advice = nearMiss ? `did you mean "${fullName(nearMiss)}"?` : 'give --lat, --lon and --tz instead';
-  throw new Error(`no city is called "${name}": ${advice}`);
+  const quoting = /\s/.test(name) ? '' : ' (a name of several words needs quotes)';
+  throw new Error(`no city is called "${name}"${quoting}: ${advice}`);
 }
 
 export async function readPlace({ city, lat, lon, tz }: PlaceOptions): Promise<NamedPlace> {

@@ -1,15 +1,15 @@
 import { catalogue, loadChapter } from '@/content/texts';
 import { type CatalogueEntry, type TextHeader, type TextLine, translitOf } from '@/lib/library';
 import { columns, type Format } from './output';
+import { findNamed } from './typed-name';
 
 type PrintedLine = TextLine & { chapter: number; translit: string };
 type WholeText = TextHeader & { lines: PrintedLine[] };
 
 /** A text with the lines of all its chapters, in order. */
-export async function loadWholeText(id: string): Promise<WholeText> {
-  const entry = catalogue.find((text) => text.id === id);
-  if (!entry) throw new Error(`there is no text "${id}"; "panchang texts" lists them`);
-  const { category, title, author, deity, picture, language } = entry;
+export async function loadWholeText(typed: string): Promise<WholeText> {
+  const entry = findNamed(catalogue, typed, 'text', ({ title }) => title);
+  const { id, category, title, author, deity, picture, language } = entry;
   const lines: PrintedLine[] = [];
   for (const { number } of entry.chapters) {
     for (const line of (await loadChapter(id, number))?.lines ?? []) {

@@ -18,6 +18,7 @@ const RELATIVE_DAYS = new Map([
   ['yesterday', -1],
   ['today', 0],
   ['tomorrow', 1],
+  ['आज', 0],
 ]);
 const DATE_FAULTS = {
   unreadable: 'is not a date: write it like 2025-03-14 or "14 March 2025"',
@@ -25,7 +26,7 @@ const DATE_FAULTS = {
   unsupported: `is outside the supported years, ${FIRST_YEAR} to ${LAST_YEAR}`,
 };
 const DATE_AND_TIME =
-  /^(.+?)(?:T|,?\s+)(\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap]m)?\s*(z|utc|[+-]\d\d(?::?\d\d)?)?$/i;
+  /^(.+?)(?:T|,?\s+)(\d\d?)(?::(\d\d)(?::(\d\d(?:\.\d+)?))?|(?=\s*[ap]m))\s*([ap]m)?\s*(z|utc|[+-]\d\d(?::?\d\d)?)?$/i;
 
 export function readDate(typed: string, tz: string): CivilDate {
   const relative = RELATIVE_DAYS.get(typed.trim().toLowerCase());
@@ -45,15 +46,22 @@ export function readDates(typed: string[], tz: string): CivilDate[] {
   );
 }
 
-/** This year when none is given. */
+function readYear(typed: string): number {
+  const digits = latinDigits(typed.trim());
+  if (!/^\d+$/.test(digits)) throw new Error(`"${typed}" is not a year: write it like 2025`);
+  const year = Number(digits);
+  if (year < FIRST_YEAR || year > LAST_YEAR) throw new Error(`"${typed}" ${DATE_FAULTS.unsupported}`);
+  return year;
+}
+
+/** Years, and ranges such as 2026-2028. This year when none is given. */
 export function readYears(typed: string[], tz: string): number[] {
   if (typed.length === 0) return [dateParts(readDate('today', tz)).year];
-  return typed.map((word) => {
-    const digits = latinDigits(word.trim());
-    if (!/^\d+$/.test(digits)) throw new Error(`"${word}" is not a year: write it like 2025`);
-    const year = Number(digits);
-    if (year < FIRST_YEAR || year > LAST_YEAR) throw new Error(`"${word}" ${DATE_FAULTS.unsupported}`);
-    return year;
+  return typed.flatMap((word) => {
+    const [, from = word, to = word] = /^(\S{4})[-–](\S{4})$/.exec(word) ?? [];
+    const [first, last] = [readYear(from), readYear(to)];
+    if (last < first) throw new Error(`"${word}" runs backwards: write ${last}-${first}`);
+    return Array.from({ length: last - first + 1 }, (_, index) => first + index);
   });
 }
 
@@ -68,7 +76,7 @@ export function readInstant(typed: string, tz: string): number {
   const match = DATE_AND_TIME.exec(latinDigits(typed.trim()));
   if (!match) return instantAt(readDate(typed, tz), 0, tz);
 
-  const [, day = '', hour, minute, second = 0, half, offset] = match;
+  const [, day = '', hour, minute = 0, second = 0, half, offset] = match;
   const date = readDate(day, tz);
   if (Number(hour) > (half ? 12 : 23) || Number(minute) > 59 || Number(second) >= 60) {
     throw new Error(`"${typed}" has a time that no clock shows`);
@@ -79,4 +87,12 @@ export function readInstant(typed: string, tz: string): number {
     ? utcMidnight(date) + (minutes - minutesAheadOfUtc(offset)) * MINUTE_MS
     : instantAt(date, minutes, tz);
   return wholeMinute + Math.round(Number(second) * 1000);
+}
+
+/** Now when none is given. Words that make one date, with or without a time, need no quotes. */
+export function readInstants(typed: string[], tz: string): number[] {
+  const joined = typed.join(' ') || 'now';
+  const parsed = parseDate(DATE_AND_TIME.exec(joined)?.[1] ?? joined);
+  const oneInstant = typed.length === 0 || parsed.ok || parsed.cause !== 'unreadable';
+  return (oneInstant ? [joined] : typed).map((instant) => readInstant(instant, tz));
 }

@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { readPlace } from './place';
-import { readDate, readDates, readInstant, readYears } from './typed-dates';
+import { readDate, readDates, readInstant, readInstants, readYears } from './typed-dates';
+import { findNamed } from './typed-name';
 import { readZone } from './typed-zone';
 
 const INDIA = 'Asia/Kolkata';
@@ -27,6 +28,21 @@ describe('dates, years and instants', () => {
     'reads the instant %s',
     (typed) => expect(readInstant(typed, INDIA)).toBe(Date.parse('2025-03-14T13:00Z')),
   );
+
+  it('reads a range of years', () => {
+    expect(readYears(['2026-2028', '2030'], INDIA)).toEqual([2026, 2027, 2028, 2030]);
+    expect(() => readYears(['2028-2026'], INDIA)).toThrow('write 2026-2028');
+    expect(() => readYears(['2026-03-14'], INDIA)).toThrow('is not a year');
+  });
+
+  it.each([
+    ['14 March 2025 6:30 PM', ['2025-03-14T13:00Z']],
+    ['2025-03-14 6pm', ['2025-03-14T12:30Z']],
+    ['2025-03-14T01:00Z 2025-03-15T02:00Z', ['2025-03-14T01:00Z', '2025-03-15T02:00Z']],
+    ['2025-03-14 2025-03-15', ['2025-03-13T18:30Z', '2025-03-14T18:30Z']],
+  ])('reads %s without quotes', (typed, instants) => {
+    expect(readInstants(typed.split(' '), INDIA)).toEqual(instants.map(Date.parse));
+  });
 
   it('refuses an impossible time', () => {
     expect(() => readInstant('2025-03-14 13:00 PM', INDIA)).toThrow('no clock shows');
@@ -59,4 +75,20 @@ describe('zones and places', () => {
     [{ lat: '0', lon: '181', tz: INDIA }, 'is not a longitude'],
     [{ lat: '0', lon: '0', tz: 'Asia/Kashi' }, 'is not a time zone'],
   ])('refuses %j', (options, message) => expect(readPlace(options)).rejects.toThrow(message));
+});
+
+describe('ids and names', () => {
+  const rows = [
+    { id: 'diwali', name: { en: 'Diwali', hi: 'दीपावली' } },
+    { id: 'dev-diwali', name: { en: 'Dev Diwali', hi: 'देव दीपावली' } },
+  ];
+  const find = (typed: string) => findNamed(rows, typed, 'observance', ({ name }) => name).id;
+
+  it('takes an id or a whole name, in any case or script', () => {
+    expect(['DIWALI', 'dev diwali', 'दीपावली'].map(find)).toEqual(['diwali', 'dev-diwali', 'diwali']);
+  });
+
+  it('offers near matches and never picks one', () => {
+    expect(() => find('deewali')).toThrow('try diwali, dev-diwali');
+  });
 });

@@ -8,7 +8,7 @@ import { readYears } from '../typed-dates';
 export function addEclipsesCommand(program: Command): void {
   addPlaceOptions(program.command('eclipses'))
     .description('list the eclipses of each year, with local contacts and sutak')
-    .argument('[years...]', 'such as 2027 (default: this year)')
+    .argument('[years...]', 'such as 2027 or 2027-2030 (default: this year)')
     .addOption(jsonOption())
     .addHelpText('after', '\nExample:\n  panchang eclipses 2027 --city "New Delhi"')
     .action(async (typed: string[], options: PlaceOptions & OutputOptions) => {

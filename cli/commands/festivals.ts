@@ -12,8 +12,8 @@ interface Options extends PlaceOptions, OutputOptions {
 export function addFestivalsCommand(program: Command): void {
   addPlaceOptions(program.command('festivals'))
     .description('list the festivals and vrats of each year, for every tradition')
-    .argument('[years...]', 'such as 2026 (default: this year)')
-    .option('--id <id>', 'only this observance, such as diwali')
+    .argument('[years...]', 'such as 2026 or 2026-2028 (default: this year)')
+    .option('--id <id>', 'only this observance, such as diwali or "Karva Chauth"')
     .option('--preview <file>', 'check the festival rows in a JSON file and list only their dates')
     .addOption(jsonOption())
     .addHelpText('after', '\nExample:\n  panchang festivals 2026 2027 --city London --id karva-chauth')

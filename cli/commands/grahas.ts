@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { jsonOption, type OutputOptions, printResults } from '../output';
-import { readInstant } from '../typed-dates';
+import { readInstants } from '../typed-dates';
 import { readZone } from '../typed-zone';
 
 export function addGrahasCommand(program: Command): void {
@@ -13,7 +13,7 @@ export function addGrahasCommand(program: Command): void {
     .addHelpText('after', '\nExample:\n  panchang grahas "2025-03-14 6:30 PM" --tz Asia/Kolkata')
     .action(async (typed: string[], options: OutputOptions & { tz: string }) => {
       const tz = readZone(options.tz);
-      const instants = (typed.length > 0 ? typed : ['now']).map((instant) => readInstant(instant, tz));
+      const instants = readInstants(typed, tz);
       const { grahaPositions } = await import('@/lib/sky');
       const { grahasFormat } = await import('../grahas-format');
       const skies = instants.map((at) => ({ at, positions: grahaPositions(at) }));

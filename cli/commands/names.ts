@@ -19,7 +19,7 @@ export function addNamesCommand(program: Command): void {
   program
     .command('names')
     .description('print the calendar and festival names of each content language')
-    .argument('[languages...]', 'codes such as ta (default: all)')
+    .argument('[languages...]', 'such as ta or Tamil (default: all)')
     .addOption(jsonOption())
     .addHelpText('after', '\nExample:\n  panchang names ta ml')
     .action(async (typed: string[], options: OutputOptions) => {
@@ -30,10 +30,17 @@ export function addNamesCommand(program: Command): void {
       const ownNames = festivals.flatMap(({ id, ownNames: named }) =>
         Object.values(typeof named === 'string' ? {} : (named ?? {})).map((name) => [id, name] as const),
       );
-      const codes = CONTENT_LANGUAGES.map(({ code }) => code);
-      const rowOf = async (language: string): Promise<NamesRow> => {
-        const table = codes.includes(language) ? await loadNameTable(language) : undefined;
-        if (!table) throw new Error(`no language has the code "${language}": try ${codes.join(', ')}`);
+      const { findNamed } = await import('../typed-name');
+      const english = new Intl.DisplayNames('en', { type: 'language' });
+      const languages = CONTENT_LANGUAGES.map(({ code, name }) => ({
+        id: code,
+        own: name,
+        en: english.of(code),
+      }));
+      const codes = languages.map(({ id }) => id);
+      const rowOf = async (name: string): Promise<NamesRow> => {
+        const language = findNamed(languages, name, 'language', ({ own, en }) => ({ own, en })).id;
+        const table = (await loadNameTable(language))!;
         const names = namesOf(table, language);
         const festival = Object.fromEntries(festivals.map(({ id, name }) => [id, names.festival(id, name)]));
         const ownName = Object.fromEntries(ownNames.map(([id, name]) => [name.en, names.festival(id, name)]));

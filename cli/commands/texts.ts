@@ -5,7 +5,7 @@ export function addTextsCommand(program: Command): void {
   program
     .command('texts')
     .description('list the library, or print texts with their transliteration and meanings')
-    .argument('[ids...]', 'the texts to print in full (default: a list of all, in full with --json)')
+    .argument('[ids...]', 'ids or titles to print in full (default: a list of all, in full with --json)')
     .addOption(jsonOption())
     .addHelpText('after', '\nExample:\n  panchang texts hanuman-chalisa')
     .action(async (ids: string[], options: OutputOptions) => {
