@@ -1,4 +1,4 @@
-import { openApp } from './support/app';
+import { openApp, untilKeptOffline } from './support/app';
 import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
@@ -8,9 +8,7 @@ test('after one visit, Today, the Library and a text never opened all load with 
   context,
 }) => {
   await openApp(page);
-  await expect
-    .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'), { timeout: 60_000 })
-    .toBe('activated');
+  await untilKeptOffline(page);
   await context.setOffline(true);
 
   await page.reload();

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { storedSettings } from '@/lib/state/testing/stored-settings';
 
 /** A Friday morning in New Delhi. */
@@ -14,4 +15,11 @@ export async function openApp(page, path = '/', { now = FRIDAY, ...settings } = 
   }, storedSettings(settings));
   await page.goto(path);
   await page.getByRole('button').first().waitFor();
+}
+
+/** Waits until the service worker holds the whole app. */
+export async function untilKeptOffline(page) {
+  await expect
+    .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'), { timeout: 60_000 })
+    .toBe('activated');
 }

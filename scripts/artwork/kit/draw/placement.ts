@@ -17,7 +17,7 @@ export const at = (
 ): string =>
   `<g transform="translate(${round(x)} ${round(y)})${turn ? ` rotate(${round(turn)})` : ''}${size !== 1 || flip ? ` scale(${+(flip ? -size : size).toFixed(3)} ${+size.toFixed(3)})` : ''}">${join(markup)}</g>`;
 
-export const mirror = (...parts: Markup[]): string => at(0, 0, parts, { flip: true });
+const mirror = (...parts: Markup[]): string => at(0, 0, parts, { flip: true });
 
 export const both = (...parts: Markup[]): string => stamp(parts) + mirror(stamp(parts));
 

@@ -5,7 +5,7 @@ import { lerp, nth, times } from './lists';
 export type Radii = readonly number[];
 
 /** Smoothly interpolates the radii at t (Catmull-Rom). */
-export function profile(radii: Radii, t: number): number {
+function profile(radii: Radii, t: number): number {
   const s = t * (radii.length - 1);
   const i = Math.min(Math.floor(s), radii.length - 2);
   const u = s - i;

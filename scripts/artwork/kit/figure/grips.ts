@@ -57,7 +57,7 @@ export const littleFingerHand = (skin: Material): string =>
   );
 
 /** Anjali: both palms joined, seen from the front, with the wrists at (±12, 0). */
-export const joinedPalms = (skin: Material): string =>
+const joinedPalms = (skin: Material): string =>
   both(
     form(['M0.6,-66 C6,-66 9,-56 12,-44 C16,-30 18,-16 22,-4 L10,8 C4,4 0.6,0 0.6,-8 Z'], skin, 4, 1.1),
     ['M4,-62 C5,-52 6,-44 7,-36', 'M7.4,-56 C9,-48 10,-42 11,-34'].map((d) => brush(d, 1, skin[2])),

@@ -14,7 +14,7 @@ import { bowl } from './vessels';
 const LADDU: Material = ['#ffc83c', '#e07808', '#84400a'];
 
 /** Rows of one item, piled to a point. */
-export const pile = (rows: number, spacing: number, item: (index: number) => Markup): string =>
+const pile = (rows: number, spacing: number, item: (index: number) => Markup): string =>
   join(
     times(rows, (row) =>
       times(row + 1, (i) =>

@@ -1,0 +1,32 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+/** Adds the worker that keeps the exported app in `folder` for use offline. */
+export async function writeServiceWorker(folder: string): Promise<void> {
+  await generateSW({
+    globDirectory: folder,
+    swDest: join(folder, 'sw.js'),
+    // Large pictures and the fonts of other scripts are kept only once they have been seen.
+    globPatterns: [
+      '**/*.{html,js,css,png,ico}',
+      'manifest.json',
+      '**/*-card.*.webp',
+      '**/{NotoSansDevanagari,Ionicons}*.ttf',
+    ],
+    globIgnores: [],
+    runtimeCaching: [
+      {
+        urlPattern: /\/assets\/.+\.(webp|ttf)$/,
+        handler: 'CacheFirst',
+        options: { cacheName: 'assets', expiration: { maxEntries: 80 } },
+      },
+    ],
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
