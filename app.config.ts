@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-router',
     'expo-font',

@@ -4,6 +4,13 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/{components,lib}/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/components/testing/setup.ts'],
+  // The preset's own caller, with the React Compiler that the app is built with. It would break tests' mocks.
+  transform: {
+    '(?<!\\.test)\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   moduleNameMapper: { '\\.css$': '<rootDir>/components/testing/no-styles.ts', '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [

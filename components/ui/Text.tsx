@@ -38,22 +38,22 @@ export function Text({
   weight,
   scale = 1,
   style,
-  allowFontScaling = variant !== 'tab',
+  allowFontScaling,
   maxFontSizeMultiplier,
   children,
   ...rest
 }: TextProps): ReactElement {
   const colors = useColors();
   const type = VARIANTS[variant];
-  const factor =
-    scale * (allowFontScaling ? Math.min(browserTextScale, maxFontSizeMultiplier ?? Infinity) : 1);
+  const scales = allowFontScaling ?? variant !== 'tab';
+  const factor = scale * (scales ? Math.min(browserTextScale, maxFontSizeMultiplier ?? Infinity) : 1);
   const words = [children].flat().filter((child) => typeof child === 'string');
   const script = scriptIn(words.join(''), useContext(NameLanguage));
   const scriptSize = sizeIn(script, type.size) * factor;
   return (
     <NativeText
       {...rest}
-      allowFontScaling={allowFontScaling}
+      allowFontScaling={scales}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         {
