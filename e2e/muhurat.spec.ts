@@ -34,6 +34,7 @@ test('a tap, the buttons and the list do the same without dragging', async ({ pa
   await openApp(page, '/muhurat');
   const reading = page.getByTestId('dial-reading');
 
+  await page.getByTestId('dial-pointer').waitFor();
   await page.mouse.click(...(await onRing(page, 20)));
   await expect(reading).toContainText(/Shubh.*Good12:31\sPM/);
   await page.getByRole('button', { name: 'Previous choghadiya' }).click();

@@ -15,11 +15,17 @@ async function typeDate(page, typed) {
   await page.getByRole('button', { name: 'Go', exact: true }).click();
 }
 
+/** Waits for it to slide in, since a day that moves between a press and its release is not picked. */
+async function openDateSheet(page) {
+  await page.getByTestId('date-chip').click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
+}
+
 test('acceptance 1: New Delhi on 14 March 2025 has the right sunrise, and Rahu Kaal in the 4th eighth', async ({
   page,
 }) => {
   await openApp(page, '/', { now: '2025-03-02T10:00:00+05:30' });
-  await page.getByTestId('date-chip').click();
+  await openDateSheet(page);
   await page.getByRole('button', { name: /^Friday, 14 March 2025/ }).click();
   await page.getByRole('button', { name: 'Done' }).click();
 
@@ -100,7 +106,7 @@ test('a day with no sunrise says so, and has no Rahu Kaal', async ({ page }) => 
 
 test('a typed date is read in any spelling, and a bad one names its fault', async ({ page }) => {
   await openApp(page);
-  await page.getByTestId('date-chip').click();
+  await openDateSheet(page);
   await typeDate(page, '04/05/2025');
   await expect(page.getByRole('alert')).toContainText('4 May 2025 or 5 Apr 2025');
   await typeDate(page, '1 Jan 2101');
@@ -139,7 +145,7 @@ test('a limb that has followed the one at sunrise is marked as running', async (
 
 test('Karva Chauth is named in the date sheet, and Today gives its moonrise', async ({ page }) => {
   await openApp(page, '/', { city: NEW_YORK, now: '2023-10-20T09:00:00-04:00' });
-  await page.getByTestId('date-chip').click();
+  await openDateSheet(page);
   await page.getByRole('button', { name: /^Tuesday, 31 October 2023/ }).click();
   await expect(page.getByTestId('day-observances')).toHaveText('Karva Chauth');
   await expect(page.getByTestId('hero')).toContainText(/Fast breaks at moonrise, 7:4[345]\sPM/);

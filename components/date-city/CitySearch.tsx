@@ -1,15 +1,18 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Rows } from '@/components/ui/Rows';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { searchCities, suggestedCities, type Cities, type City } from '@/lib/places';
 import { useCities } from '@/lib/state/cities';
 import { CityRow } from './CityRow';
 
 const MOST_RESULTS = 12;
+/** The rows that a phone shows above its keyboard. */
+const FIRST_ROWS = 5;
 
 interface CitySearchProps {
   onCity: (city: City) => void;
@@ -23,13 +26,10 @@ function Results({
   onCity,
 }: CitySearchProps & { cities: Cities; typed: string }): ReactElement {
   const { t } = useTranslation();
-  const rows = useMemo(
-    () =>
-      (typed.trim() ? searchCities(cities, typed, MOST_RESULTS) : suggestedCities(cities)).map((city) => (
-        <CityRow key={city.id} city={city} onPress={() => onCity(city)} />
-      )),
-    [cities, typed, onCity],
-  );
+  const found = typed.trim() ? searchCities(cities, typed, MOST_RESULTS) : suggestedCities(cities);
+  const rows = found
+    .slice(0, useAfterPaint(typed) ? undefined : FIRST_ROWS)
+    .map((city, row) => <CityRow key={row} city={city} onPress={() => onCity(city)} />);
   return rows.length === 0 ? (
     <EmptyState icon="search-outline" message={t('picker.noCity')} />
   ) : (

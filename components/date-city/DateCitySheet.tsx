@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
@@ -43,8 +44,10 @@ export function DateCitySheet({ open, onClose, tab, onTab, date, onDate }: DateC
           <View className="-mx-4">
             <MonthGrid date={date} onDate={onDate} />
           </View>
-          <DayObservances date={date} />
-          <TypedDate onDate={onDate} />
+          <BelowFold>
+            <DayObservances date={date} />
+            <TypedDate onDate={onDate} />
+          </BelowFold>
         </>
       ) : (
         <CityList onChanged={onClose} />

@@ -16,10 +16,12 @@ interface DayCellProps {
   selected: boolean;
   /** The name of the day's festival, which shows as a dot. */
   festival?: string;
+  /** Leaves the moon's place empty. */
+  moonless: boolean;
   onDate: (date: CivilDate) => void;
 }
 
-export function DayCell({ date, isToday, selected, festival, onDate }: DayCellProps): ReactElement {
+export function DayCell({ date, isToday, selected, festival, moonless, onDate }: DayCellProps): ReactElement {
   const city = useCity();
   const dates = useDates();
   const { tablet, desktop } = useLayout();
@@ -35,7 +37,11 @@ export function DayCell({ date, isToday, selected, festival, onDate }: DayCellPr
       <Text variant="heading" tone={isToday ? 'accent' : 'body'} maxFontSizeMultiplier={1.4}>
         {dateParts(date).day}
       </Text>
-      <MoonPhase elongation={moonElongation(dayStart)} size={14} southern={city.lat < 0} />
+      {moonless ? (
+        <View className="pointer-events-none h-3.5" />
+      ) : (
+        <MoonPhase elongation={moonElongation(dayStart)} size={14} southern={city.lat < 0} />
+      )}
       {tablet && (
         <Text variant="tab" weight="regular" tone="quiet" scale={0.92} className="max-w-full text-center">
           {tithi}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,7 +24,6 @@ interface MonthFrameProps {
   earliest: CivilDate;
   latest: CivilDate;
   look: keyof typeof LOOKS;
-  /** One day's cell, with its key. */
   cell: (date: CivilDate) => ReactElement;
 }
 
@@ -70,9 +69,9 @@ export function MonthFrame({ month, onMonth, earliest, latest, look, cell }: Mon
         <View className={classes.weeks}>
           {weeksOf(month).map((week, row) => (
             <View key={row} className={classes.week}>
-              {week.map((date, column) =>
-                date ? cell(date) : <View key={column} className={classes.blank} />,
-              )}
+              {week.map((date, column) => (
+                <Fragment key={column}>{date ? cell(date) : <View className={classes.blank} />}</Fragment>
+              ))}
             </View>
           ))}
         </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFestivalNamesByDay } from '@/components/festivals/use-names-by-day';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { useToday } from '@/lib/state/clock';
 import { FIRST_DATE, LAST_DATE, type CivilDate } from '@/lib/time';
 import { monthEnd, monthStart } from '@/lib/time/month';
@@ -18,6 +19,8 @@ export function MonthGrid({ date, onDate }: MonthGridProps): ReactElement {
   const [paged, setPaged] = useState<{ from: CivilDate; month: CivilDate } | null>(null);
   const month = paged?.from === date ? paged.month : monthStart(date);
   const festivals = useFestivalNamesByDay(month, monthEnd(month));
+  // The moons are half the work of drawing the grid, and arrive while its sheet is still sliding in.
+  const painted = useAfterPaint();
   return (
     <View testID="month-grid">
       <MonthFrame
@@ -28,11 +31,11 @@ export function MonthGrid({ date, onDate }: MonthGridProps): ReactElement {
         latest={LAST_DATE}
         cell={(day) => (
           <DayCell
-            key={day}
             date={day}
             isToday={day === today}
             selected={day === date}
             festival={festivals[day]}
+            moonless={!painted}
             onDate={onDate}
           />
         )}

@@ -74,7 +74,7 @@ export function FestivalCard({ observance, breaksToday, withMeaning }: FestivalC
       onPress={() => openFestival(occurrence)}
     >
       {withSecondName && (
-        <SecondScript tone="body" maxFontSizeMultiplier={1.5}>
+        <SecondScript weight="regular" maxFontSizeMultiplier={1.5}>
           {secondName}
         </SecondScript>
       )}

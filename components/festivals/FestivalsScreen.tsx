@@ -20,7 +20,7 @@ export function FestivalsScreen(): ReactElement {
       testID="festival-list"
       data={rows}
       renderItem={({ item }) => <AgendaRow row={item} columns={columns} />}
-      initialNumToRender={7}
+      initialNumToRender={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={usePageStyle({ underTabs: true })}
       ListHeaderComponent={<FestivalsHeader filter={filter} onFilter={setFilter} />}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,7 +6,7 @@ import { Page } from '@/components/ui/Page';
 import { ProgressMark } from '@/components/ui/ProgressMark';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { searchTexts } from '@/lib/library';
+import { prepareTextSearch, searchTexts } from '@/lib/library';
 import { useCatalogue } from '@/lib/state/library';
 import { inCategory, type CategoryChoice } from './category-choice';
 import { CategoryChips } from './CategoryChips';
@@ -20,8 +20,8 @@ export function LibraryScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<CategoryChoice>('all');
   const query = useDeferredValue(typed.trim());
-  const found = useMemo(() => searchTexts(entries, query), [entries, query]);
-  const shown = useMemo(() => inCategory(found, category), [found, category]);
+  const found = searchTexts(entries, query);
+  const shown = inCategory(found, category);
 
   function showAll(): void {
     setTyped('');
@@ -41,6 +41,7 @@ export function LibraryScreen(): ReactElement {
         placeholder={t('library.searchHint')}
         value={typed}
         onChangeText={setTyped}
+        onFocus={() => prepareTextSearch(entries)}
       />
       <CategoryChips entries={found} value={category} onChange={setCategory} />
       {query === '' && category === 'all' && <ContinueReading entries={entries} />}
@@ -51,7 +52,7 @@ export function LibraryScreen(): ReactElement {
           action={{ label: t('library.showAll'), onPress: showAll }}
         />
       ) : (
-        <TextGroups entries={shown} ranked={query !== ''} />
+        <TextGroups entries={shown} query={query} />
       )}
       <SponsorCard />
     </Page>

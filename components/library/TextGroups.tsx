@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -14,40 +14,42 @@ import { inCategory } from './category-choice';
 import { TextRow } from './TextRow';
 
 /** Enough to fill a screen. */
-const FIRST_GROUPS = 2;
+const FIRST_ROWS = 7;
 
 interface TextGroupsProps {
   entries: readonly CatalogueEntry[];
   /** Search results keep their order, best first; otherwise texts are grouped by category. */
-  ranked: boolean;
+  query: string;
 }
 
-export const TextGroups = memo(function TextGroups({ entries, ranked }: TextGroupsProps): ReactElement {
+export function TextGroups({ entries, query }: TextGroupsProps): ReactElement {
   const { t } = useTranslation();
   const { tablet } = useLayout();
   const linked = useLinkedTextIds();
   const isOffline = useSavedOffline(useIsFocused());
-  const painted = useAfterPaint();
-  const groups = ranked
-    ? [{ key: 'found', title: t('library.found', { count: entries.length }), texts: entries }]
+  const painted = useAfterPaint(query);
+  const groups = query
+    ? [{ title: t('library.found', { count: entries.length }), texts: entries }]
     : TEXT_CATEGORIES.map((key) => ({
-        key,
         title: t(`library.heading.${key}`),
         texts: inCategory(entries, key),
       })).filter(({ texts }) => texts.length > 0);
 
   return (
     <View testID="texts" className="gap-3">
-      {groups.slice(0, painted ? undefined : FIRST_GROUPS).map(({ key, title, texts }) => {
-        const rows = texts.map((entry) => (
-          <TextRow key={entry.id} entry={entry} linked={linked.has(entry.id)} offline={isOffline(entry)} />
-        ));
+      {groups.slice(0, painted ? undefined : 1).map(({ title, texts }, place) => {
+        // Keyed by place, since a search changes a row faster than it could replace it.
+        const rows = texts
+          .slice(0, painted ? undefined : FIRST_ROWS)
+          .map((entry, row) => (
+            <TextRow key={row} entry={entry} linked={linked.has(entry.id)} offline={isOffline(entry)} />
+          ));
         return (
-          <Card key={key} flush title={title}>
+          <Card key={place} flush title={title}>
             {tablet ? <Columns gap={0}>{rows}</Columns> : <Rows>{rows}</Rows>}
           </Card>
         );
       })}
     </View>
   );
-});
+}

@@ -7,7 +7,7 @@ import { openApp } from '@/components/testing/open-app';
 test('the dial follows its buttons, its list and a drag', async () => {
   await openApp('/muhurat?date=2025-03-14', { now: '2025-03-01T09:00:00+05:30' });
   const reading = () => screen.getByTestId('dial-reading');
-  await screen.findByTestId('dial-reading');
+  await screen.findByTestId('dial-pointer');
   expect(reading()).toHaveTextContent(/Char.*Neutral6:32\sAM/);
 
   // From the left of the ring, at sunrise, to far above its centre, which is noon.

@@ -3,25 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClockChangeNotice } from '@/components/date-city/ClockChangeNotice';
 import { DateCityRow } from '@/components/date-city/DateCityRow';
-import { useDragging } from '@/components/stage/use-dragging';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLayout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useToday } from '@/lib/state/clock';
 import { useDates } from '@/lib/state/wording';
 import { isSupportedDate } from '@/lib/time';
 import { DialButtons } from './DialButtons';
+import { DialStage } from './DialStage';
 import { SegmentList } from './SegmentList';
 import { useDial } from './use-dial';
 
 export function MuhuratScreen({ askedDate }: { askedDate?: string }): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
-  const dragging = useDragging();
   const today = useToday();
   const { tablet, desktop } = useLayout();
   const firstDate = askedDate && isSupportedDate(askedDate) ? askedDate : null;
@@ -40,18 +39,16 @@ export function MuhuratScreen({ askedDate }: { askedDate?: string }): ReactEleme
         {dial.selected ? (
           <View className={desktop ? 'flex-row items-start gap-3' : 'gap-3'}>
             <View className={desktop ? 'flex-1 gap-3' : 'gap-3'}>
-              {dragging ? (
-                <dragging.DialStage dial={dial} selected={dial.selected} />
-              ) : (
-                <Skeleton rows={1} height={360} />
-              )}
+              <DialStage dial={dial} selected={dial.selected} />
               <DialButtons dial={dial} />
             </View>
             <View className={desktop ? 'flex-[1.25]' : undefined}>
-              <Columns count={tablet ? 2 : 1}>
-                <SegmentList dial={dial} kind="dayChoghadiya" />
-                <SegmentList dial={dial} kind="nightChoghadiya" />
-              </Columns>
+              <BelowFold>
+                <Columns count={tablet ? 2 : 1}>
+                  <SegmentList dial={dial} kind="dayChoghadiya" />
+                  <SegmentList dial={dial} kind="nightChoghadiya" />
+                </Columns>
+              </BelowFold>
             </View>
           </View>
         ) : (

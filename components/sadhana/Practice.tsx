@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openNewSankalp } from '@/components/sankalp/links';
 import { SankalpRow } from '@/components/sankalp/SankalpRow';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { READING_WIDTH, useLayout } from '@/components/ui/layout';
@@ -41,7 +42,9 @@ export function Practice({ sankalps }: { sankalps: Progress[] }): ReactElement {
           label={t('sankalp.new')}
           onPress={openNewSankalp}
         />
-        <HistoryCard sankalps={kept.filter(({ sankalp }) => tablet || sankalp.cadence === chosen)} />
+        <BelowFold>
+          <HistoryCard sankalps={kept.filter(({ sankalp }) => tablet || sankalp.cadence === chosen)} />
+        </BelowFold>
         {archived.length > 0 && (
           <Card flush testID="archived" title={t('sadhana.archived')}>
             <Rows>

@@ -34,7 +34,6 @@ export function HistoryCalendar({ sankalp }: { sankalp: Sankalp }): ReactElement
         latest={monthAfter(monthStart(today))}
         cell={(day) => (
           <HistoryDay
-            key={day}
             date={day}
             isToday={day === today}
             entry={entries.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark, SyncNotices } from '@/components/sadhana/SyncNotices';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
@@ -56,12 +57,14 @@ export function SankalpScreen({ id }: { id: string }): ReactElement {
               </Card>
               <SyncNotices />
               <StandingTiles progress={progress} />
-              <SessionsCard progress={progress} />
-              <Card flush title={t('sankalp.history.title')}>
-                <HistoryCalendar sankalp={sankalp} />
-              </Card>
-              <StatusButtons sankalp={sankalp} />
-              <DeleteSankalp sankalp={sankalp} />
+              <BelowFold>
+                <SessionsCard progress={progress} />
+                <Card flush title={t('sankalp.history.title')}>
+                  <HistoryCalendar sankalp={sankalp} />
+                </Card>
+                <StatusButtons sankalp={sankalp} />
+                <DeleteSankalp sankalp={sankalp} />
+              </BelowFold>
             </Page>
           </StackScreen>
         );

@@ -8,7 +8,7 @@ jest.mock('./OrbitCanvas', () => ({ OrbitCanvas: () => null, canDraw: () => true
 // Places are the Swiss Ephemeris's at 9:00 AM in New Delhi.
 test('Sky lists the grahas, follows the slider and names the planets', async () => {
   await openApp('/sky');
-  expect(screen.getByTestId('graha-sun')).toHaveTextContent(/Kumbha 29° 35'/);
+  expect(await screen.findByTestId('graha-sun')).toHaveTextContent(/Kumbha 29° 35'/);
   expect(screen.getByTestId('graha-venus')).toHaveTextContent(/Retrograde/);
 
   fireEvent(screen.getByTestId('sky-slider'), 'valueChange', 60);

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { useLayout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Segmented } from '@/components/ui/Segmented';
@@ -42,7 +43,9 @@ export function SkyScreen(): ReactElement {
           <DaySlider offset={offset} at={at} onChange={setOffset} />
         </View>
         <View className={desktop ? 'w-90' : undefined}>
-          <GrahaList positions={positions} />
+          <BelowFold>
+            <GrahaList positions={positions} />
+          </BelowFold>
         </View>
       </View>
     </Page>

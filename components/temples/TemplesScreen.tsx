@@ -28,7 +28,7 @@ export function TemplesScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const { position, located, locating, locate } = useWhereabouts();
-  const { temples, loadFailed, reload } = useTemples(position, query);
+  const { temples, loadFailed, reload, prepareSearch } = useTemples(position, query);
   // The temple outlasts `open` so that the sheet keeps its content while it slides away.
   const [sheet, setSheet] = useState<{ temple: NearbyTemple; open: boolean } | null>(null);
   const onlineKind: MapKind = hasMapKey() ? 'google' : 'drawn';
@@ -51,7 +51,7 @@ export function TemplesScreen(): ReactElement {
     const nearest = located ? t('temples.nearestToYou') : t('temples.nearestTo', { city });
     return (
       <TempleList
-        key={query}
+        query={query}
         title={query ? t('temples.found', { count: temples.length }) : nearest}
         temples={temples}
         numbered={kind === 'drawn' ? LOCATOR_PINS : 0}
@@ -83,6 +83,7 @@ export function TemplesScreen(): ReactElement {
         placeholder={t(cramped ? 'temples.searchShort' : 'temples.search')}
         value={typed}
         onChangeText={setTyped}
+        onFocus={prepareSearch}
       />
       <View className={tablet ? 'flex-row items-start gap-3' : 'gap-3'}>
         {(temples?.length !== 0 || tablet) && (

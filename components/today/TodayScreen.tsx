@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ClockChangeNotice } from '@/components/date-city/ClockChangeNotice';
 import { DateCityRow } from '@/components/date-city/DateCityRow';
@@ -7,6 +7,7 @@ import { EclipseBanner } from '@/components/festivals/EclipseBanner';
 import { FestivalPill } from '@/components/festivals/FestivalPill';
 import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
 import { TodaySankalps } from '@/components/sadhana/TodaySankalps';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
@@ -24,6 +25,8 @@ export function TodayScreen(): ReactElement {
   const { desktop } = useLayout();
   const [date, view] = useViewedDate();
   const day = panchangDay(useCity(), date);
+  // What lies below the fold follows a moment later, so that a step shows at once.
+  const lower = useDeferredValue(day);
 
   const almanac = (
     <>
@@ -35,15 +38,17 @@ export function TodayScreen(): ReactElement {
       <ClockChangeNotice date={date} />
       <BeforeSunrise day={day} />
       <LimbTiles day={day} />
-      <RiseAndSet day={day} body="moon" />
-      <TodaySankalps />
+      <BelowFold>
+        <RiseAndSet day={lower} body="moon" />
+        <TodaySankalps />
+      </BelowFold>
     </>
   );
   const planning = (
-    <>
-      <AuspiciousCard day={day} />
-      <NextFestivalCard date={date} />
-    </>
+    <BelowFold>
+      <AuspiciousCard day={lower} />
+      <NextFestivalCard date={lower.date} />
+    </BelowFold>
   );
 
   return (

@@ -20,11 +20,15 @@ export function Segmented<Value extends string>({
   onChange,
 }: SegmentedProps<Value>): ReactElement {
   const { cramped } = useLayout();
+  const stacked = cramped && options.length > 2;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap overflow-hidden rounded-lg border border-hairline bg-well"
+      className={classNames(
+        'overflow-hidden rounded-lg border border-hairline bg-well',
+        !stacked && 'flex-row flex-wrap',
+      )}
     >
       {options.map((option) => (
         <Chip

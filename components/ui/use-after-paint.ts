@@ -1,13 +1,21 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const SETTLE_MS = 250;
-
-/** False at first, so that a long screen can show its top at once and fill in the rest without blocking taps. */
-export function useAfterPaint(): boolean {
-  const [painted, setPainted] = useState(false);
+/**
+ * False for the first frame that shows a `subject`, so that a long screen can show its top at once and fill in
+ * the rest without blocking taps.
+ */
+export function useAfterPaint(subject = ''): boolean {
+  const [painted, setPainted] = useState<string | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setPainted(true)), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return painted;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // A frame callback runs before its frame is drawn, and a timer set there runs after.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => startTransition(() => setPainted(subject)));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [subject]);
+  return painted === subject;
 }

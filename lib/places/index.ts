@@ -7,4 +7,11 @@ export { findCity, searchCities } from './search-cities';
 export type { City, PlaceName, Position } from './types';
 export { layOutLocator, type LocatorLayout, type Point } from './locator-layout';
 export { regionAround, type MapRegion } from './map-region';
-export { directionsUrl, findTemples, type NearbyTemple, type Temple, type TempleGroup } from './temples';
+export {
+  directionsUrl,
+  findTemples,
+  prepareTempleSearch,
+  type NearbyTemple,
+  type Temple,
+  type TempleGroup,
+} from './temples';

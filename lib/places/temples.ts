@@ -1,4 +1,4 @@
-import { meaningsOf, searchItems, searchKey, type SearchKey } from '@/lib/search';
+import { keyedBy, meaningsOf, searchItems } from '@/lib/search';
 import { countryName } from './country-name';
 import { distanceKm } from './distance';
 import type { PlaceName, Position } from './types';
@@ -29,20 +29,15 @@ export interface NearbyTemple extends Temple {
   distanceKm: number;
 }
 
-const keys = new WeakMap<Temple, SearchKey>();
+const keyOf = keyedBy<Temple>(({ name, town, region, country, groups, otherNames }) => [
+  ...[name, town, region, countryName(country)].flatMap((part) => (part ? [part.en, part.hi] : [])),
+  ...groups.flatMap((group) => GROUP_TERMS[group]),
+  ...otherNames,
+]);
 
-function keyOf(temple: Temple): SearchKey {
-  let key = keys.get(temple);
-  if (!key) {
-    const { name, town, region, country, groups, otherNames } = temple;
-    key = searchKey([
-      ...[name, town, region, countryName(country)].flatMap((part) => (part ? [part.en, part.hi] : [])),
-      ...groups.flatMap((group) => GROUP_TERMS[group]),
-      ...otherNames,
-    ]);
-    keys.set(temple, key);
-  }
-  return key;
+/** Does the slow part of a first search, ahead of the first letter. */
+export function prepareTempleSearch(temples: readonly Temple[]): void {
+  temples.forEach(keyOf);
 }
 
 /**

@@ -1,3 +1,3 @@
 export { foldText, plainText } from './fold';
-export { searchItems, searchKey, SHORTEST_SOUND_PREFIX, type SearchKey } from './match';
+export { keyedBy, searchItems, searchKey, SHORTEST_SOUND_PREFIX, type SearchKey } from './match';
 export { meaningsOf } from './spoken';

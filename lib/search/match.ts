@@ -23,6 +23,16 @@ export function searchKey(names: readonly string[]): SearchKey {
   return { plain: termsOf(names, plainText), sound: termsOf(names, foldText) };
 }
 
+/** Makes each item's key once. */
+export function keyedBy<Item extends object>(namesOf: (item: Item) => string[]): (item: Item) => SearchKey {
+  const keys = new WeakMap<Item, SearchKey>();
+  return (item) => {
+    const key = keys.get(item) ?? searchKey(namesOf(item));
+    keys.set(item, key);
+    return key;
+  };
+}
+
 /** Lower is better: 0 for a word as spelled, 1 for the start of one, 2 and 3 for the same by sound. */
 function wordRank(key: SearchKey, plain: string, sound: string): number {
   if (key.plain.includes(` ${plain} `)) return 0;

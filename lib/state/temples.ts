@@ -1,7 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { directionsUrl, findTemples, type NearbyTemple, type Position, type Temple } from '@/lib/places';
+import {
+  directionsUrl,
+  findTemples,
+  prepareTempleSearch,
+  type NearbyTemple,
+  type Position,
+  type Temple,
+} from '@/lib/places';
 import { bundledQuery, queryClient } from './content';
 import { ports } from './runtime';
 import { useCity } from './settings';
@@ -55,12 +62,18 @@ export interface FoundTemples {
   temples: NearbyTemple[] | null;
   loadFailed: boolean;
   reload(): void;
+  prepareSearch(): void;
 }
 
 export function useTemples(from: Position, typed: string): FoundTemples {
   const { data, isError, refetch } = useQuery(templesQuery, queryClient);
   const temples = useMemo(() => (data ? findTemples(data, from, typed) : null), [data, from, typed]);
-  return { temples, loadFailed: isError, reload: () => void refetch() };
+  return {
+    temples,
+    loadFailed: isError,
+    reload: () => void refetch(),
+    prepareSearch: () => prepareTempleSearch(data ?? []),
+  };
 }
 
 /** Android crashes on mounting a Google map that has no key. */
