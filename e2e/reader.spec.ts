@@ -76,6 +76,15 @@ test('acceptance 6: a paath left at chapter 3, line 20 reopens there after the a
   await expect(currentLine(reopened)).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a glide that stalls on a slow phone does not take the highlight back', async ({ page }) => {
+  await openApp(page, '/reader/bhagavad-gita');
+  await page.getByTestId('line-47').waitFor();
+  await page.getByTestId('verses').evaluate((list) => (list.scroll = () => (list.scrollTop += 1)));
+  await forward(page, 6);
+  await page.waitForTimeout(800);
+  await expectLine(page, 7);
+});
+
 test('a paath keeps the verse that was scrolled to', async ({ page }) => {
   await openApp(page, '/reader/bhagavad-gita');
   await page.getByTestId('line-30').evaluate((line) => line.scrollIntoView());

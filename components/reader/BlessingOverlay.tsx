@@ -28,7 +28,7 @@ export function BlessingOverlay({
   onClose,
 }: BlessingOverlayProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useLayout();
+  const { height, textScale } = useLayout();
   const insets = useSafeAreaInsets();
   const shown = useGlide(1, APPEARING_MS);
   const appear = {
@@ -46,13 +46,14 @@ export function BlessingOverlay({
     >
       <Theme scheme="dark">
         <HeroBackdrop testID="blessing" from={hero.seasons[4]} className="flex-1 rounded-none border-0">
-          {/* The foot is left clear, so that a thumb still tapping Forward does not dismiss it unseen. */}
           <ScrollView
             tabIndex={0}
             contentContainerClassName="grow items-center justify-center gap-2 px-6"
-            contentContainerStyle={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 76 }}
+            contentContainerStyle={{ paddingTop: insets.top + 16 }}
           >
-            <Animated.View style={[{ width: Math.min(300, Math.max(120, (height - 420) * 0.68)) }, appear]}>
+            <Animated.View
+              style={[{ width: Math.min(300, Math.max(96, (height - 420 * textScale) * 0.68)) }, appear]}
+            >
               <Picture id={picture} size="detail" />
             </Animated.View>
             <Ornament />
@@ -84,13 +85,16 @@ export function BlessingOverlay({
                 {t(`reader.blessing.streak.${progress.sankalp.cadence}`, { count: streak })}
               </Text>
             </View>
+          </ScrollView>
+          {/* The foot is left clear, so that a thumb still tapping Forward does not dismiss it unseen. */}
+          <View className="items-center px-6 pt-3" style={{ paddingBottom: insets.bottom + 76 }}>
             <Button
               kind="action"
               label={t('common.continue')}
               onPress={onClose}
-              className="mt-2 w-full max-w-[300px]"
+              className="w-full max-w-[300px]"
             />
-          </ScrollView>
+          </View>
         </HeroBackdrop>
       </Theme>
     </Modal>

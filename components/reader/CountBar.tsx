@@ -26,7 +26,7 @@ export function CountBar({ textId, tally }: { textId: string; tally: Tally }): R
 
   const detail =
     session && session.slot !== 'single'
-      ? t('reader.slotProgress', {
+      ? t(session.met && !met ? 'reader.slotComplete' : 'reader.slotProgress', {
           slot: t(`reader.slot.${session.slot}`),
           done: session.count,
           goal: session.goal,

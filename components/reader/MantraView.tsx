@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLayout } from '@/components/ui/layout';
@@ -23,13 +23,12 @@ interface MantraViewProps {
 export function MantraView({ line, language, count, children }: MantraViewProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useLayout();
-  const [views] = useState(() => new Map<number, View>());
   const malas = Math.floor(count / BEADS);
   // A finished mala stays full until the next bead.
   const bead = count === 0 ? 0 : ((count - 1) % BEADS) + 1;
   return (
     <Page reading>
-      <VerseRow line={line} index={0} language={language} current paath={false} views={views} />
+      <VerseRow line={line} index={0} language={language} lit paath={false} />
       <View testID="mala" className="items-center gap-3 py-2">
         <ProgressRing share={bead / BEADS} size={height < 700 ? 150 : 220}>
           <Text variant="hero" scale={1.4} allowFontScaling={false}>

@@ -31,7 +31,7 @@ const Preface = memo(function Preface({
       <TextCredit entry={entry} />
       {entry.category !== 'paath' && (
         <Text variant="caption" tone="quiet" className="text-center">
-          {t('reader.tapForMeaning')}
+          {t(entry.category === 'mantra' ? 'reader.tapMantraForMeaning' : 'reader.tapForMeaning')}
         </Text>
       )}
       {inEnglish && <Notice message={t('reader.meaningsInEnglish')} />}
@@ -82,6 +82,7 @@ export function ReaderBody({ entry, reading, count }: ReaderBodyProps): ReactEle
         lines={chapter.lines}
         language={entry.language}
         current={pass.line}
+        latest={reading.latest}
         paath={paath}
         onScrolledTo={paath ? reading.goTo : undefined}
       >

@@ -14,7 +14,7 @@ interface ReaderControlsProps {
 
 /** Forward under the thumb, with the smaller ways back beside it. */
 export function ReaderControls({
-  reading: { pass, course, atEnd, chapter, goTo, startOver },
+  reading: { pass, course, atEnd, chapter, back, startOver },
   onForward,
 }: ReaderControlsProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function ReaderControls({
           icon="chevron-up"
           label={t('reader.stepBack')}
           disabled={pass.line === 0}
-          onPress={() => goTo(pass.line - 1)}
+          onPress={back}
           className="w-14"
         />
       )}

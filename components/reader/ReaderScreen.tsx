@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WithText } from '@/components/library/WithText';
+import { useLayout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -23,6 +24,7 @@ import { useTally } from './use-tally';
 function Reader({ entry, sankalpId }: { entry: CatalogueEntry; sankalpId?: string }): ReactElement {
   const { t } = useTranslation();
   const { own } = useLocalizer();
+  const { cramped } = useLayout();
   const focused = useIsFocused();
   const reading = usePass(entry);
   const tally = useTally(entry.id, sankalpId);
@@ -40,20 +42,20 @@ function Reader({ entry, sankalpId }: { entry: CatalogueEntry; sankalpId?: strin
   // A paath stays on its last verse, whose meaning takes longer to read than any timer could know.
   const lastLine = atEnd ? chapter?.lines.at(-1) : undefined;
   useDwell(lastLine ? dwellMs(lastLine) : null, () => (paath ? setReadPassId(pass.id) : reading.restart()));
-  useReaderKeys(focused, { forward, back: () => chapter && reading.goTo(pass.line - 1) });
+  useReaderKeys(focused, { forward, back: () => chapter && reading.back() });
   useStayAwake(focused);
   useQuietReminders();
 
   const chapterTitle = entry.chapters.find(({ number }) => number === pass.chapter)?.title ?? entry.title;
+  const chapterName = t(cramped ? 'reader.chapter' : 'library.numberedChapter', {
+    number: pass.chapter,
+    title: own(chapterTitle),
+  });
   const lastLineRead = !pass.finished || readPassId === pass.id;
 
   return (
     <StackScreen
-      title={
-        paath
-          ? t('library.numberedChapter', { number: pass.chapter, title: own(chapterTitle) })
-          : own(entry.title)
-      }
+      title={paath ? chapterName : own(entry.title)}
       actions={<ReaderActions entry={entry} />}
       footer={
         <>

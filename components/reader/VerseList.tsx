@@ -1,9 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 import { READING_WIDTH } from '@/components/ui/layout';
 import { useAfterPaint } from '@/components/ui/use-after-paint';
 import type { TextLine } from '@/lib/library';
 import { useReaderPreferences } from '@/lib/state/reader-preferences';
+import type { LatestPass } from './use-pass';
 import { useVerseScroll } from './use-verse-scroll';
 import { VerseRow } from './VerseRow';
 
@@ -11,10 +13,23 @@ import { VerseRow } from './VerseRow';
 const FIRST_BEFORE = 2;
 const FIRST_AFTER = 6;
 
+interface ListedRowProps extends Omit<ComponentProps<typeof VerseRow>, 'lit'> {
+  latest: LatestPass;
+  /** Lights it until there has been a move. */
+  current: boolean;
+}
+
+/** Watches the pass itself, so that a step lights its line without waiting for the list to render. */
+const ListedRow = memo(function ListedRow({ latest, current, ...row }: ListedRowProps): ReactElement {
+  const lit = useStore(latest, (pass) => (pass ? pass.line === row.index : current));
+  return <VerseRow {...row} lit={lit} />;
+});
+
 interface VerseListProps {
   lines: readonly TextLine[];
   language: string;
   current: number;
+  latest: LatestPass;
   paath: boolean;
   onScrolledTo?: (line: number) => void;
   /** Above the first line. */
@@ -25,6 +40,7 @@ export function VerseList({
   lines,
   language,
   current,
+  latest,
   paath,
   onScrolledTo,
   children,
@@ -35,10 +51,13 @@ export function VerseList({
   const whole = useAfterPaint();
   const from = whole ? 0 : Math.max(0, Math.min(opening, current) - FIRST_BEFORE);
   const to = whole ? lines.length : current + FIRST_AFTER;
+  const layoutKey = `${script} ${size} ${from}`;
+  // Once a browser knows the heights of a paath's tall verses, it need not paint those out of sight on every step.
+  const measured = useAfterPaint(`${layoutKey} ${whole}`) && paath;
   const { scroller, content, views, onScroll } = useVerseScroll({
     current,
     height,
-    layoutKey: `${script} ${size} ${from}`,
+    layoutKey,
     onScrolledTo,
   });
 
@@ -55,18 +74,19 @@ export function VerseList({
       <View
         ref={content}
         collapsable={false}
-        className="w-full gap-1 self-center px-2 pt-3"
+        className={`w-full gap-1 self-center px-2 pt-3 web:*:[contain-intrinsic-size:auto_0px] ${measured ? 'web:*:[content-visibility:auto]' : ''}`}
         style={{ maxWidth: READING_WIDTH, paddingBottom: height * 0.6 }}
       >
         {from === 0 && children}
         {lines.slice(from, to).map((line, offset) => {
           const index = from + offset;
           return (
-            <VerseRow
+            <ListedRow
               key={index}
               line={line}
               index={index}
               language={language}
+              latest={latest}
               current={index === current}
               paath={paath}
               views={views}

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,29 +10,22 @@ interface VerseRowProps {
   line: TextLine;
   index: number;
   language: string;
-  current: boolean;
+  lit: boolean;
   /** A paath numbers its verses and always shows their meanings; other texts show one on a tap. */
   paath: boolean;
   /** The list's views by index, for it to measure. */
-  views: Map<number, View>;
+  views?: Map<number, View>;
 }
 
-export const VerseRow = memo(function VerseRow({
-  line,
-  index,
-  language,
-  current,
-  paath,
-  views,
-}: VerseRowProps): ReactElement {
+export function VerseRow({ line, index, language, lit, paath, views }: VerseRowProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <View
-      ref={(view) => void (view ? views.set(index, view) : views.delete(index))}
+      ref={(view) => void (view ? views?.set(index, view) : views?.delete(index))}
       testID={`line-${index + 1}`}
-      aria-current={current}
+      aria-current={lit}
       collapsable={false}
-      className={`rounded-r-lg border-l-[3px] ${current ? 'border-action bg-action-wash' : 'border-transparent'}`}
+      className={`rounded-r-lg border-l-[3px] ${lit ? 'border-action bg-action-wash' : 'border-transparent'}`}
     >
       {paath ? (
         <View className="px-3 py-3">
@@ -50,4 +43,4 @@ export const VerseRow = memo(function VerseRow({
       )}
     </View>
   );
-});
+}

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import {
   lineToSave,
   moveTo,
@@ -15,12 +16,17 @@ import { sendSoon } from '@/lib/state/practice';
 import { saveReadingPosition, useReadingPosition } from '@/lib/state/reading-positions';
 import { newPassId } from '@/lib/state/recitations';
 
+/** The pass as of the last tap, or null before any. It is ahead of what the screen has rendered. */
+export type LatestPass = StoreApi<Pass | null>;
+
 export interface Reading extends ChapterLoad {
   pass: Pass;
+  latest: LatestPass;
   course: Course;
   /** On the last line of a text that has more than one. */
   atEnd: boolean;
   forward(): Step['completed'];
+  back(): void;
   goTo(line: number): void;
   /** Begins a new pass at the top. Offered only on taking up a saved place, so a stray tap never costs a pass. */
   startOver: (() => void) | null;
@@ -32,13 +38,13 @@ export interface Reading extends ChapterLoad {
 export function usePass(entry: CatalogueEntry): Reading {
   const [moved, setMoved] = useState<Pass | null>(null);
   // Two taps can arrive before one render, and the second must see the first.
-  const latest = useRef<Pass | null>(null);
+  const [latest] = useState(() => createStore<Pass | null>(() => null));
   // Until the first move, a place that arrives from another device is followed.
   const saved = useReadingPosition(moved ? null : entry.id);
   const [firstId] = useState(newPassId);
   useEffect(() => sendSoon, []);
 
-  const chapters = useMemo(() => entry.chapters.map(({ number }) => number), [entry]);
+  const chapters = entry.chapters.map(({ number }) => number);
   const start =
     saved && chapters.includes(saved.chapter) ? saved : { chapter: chapters[0] ?? 1, lineIndex: 0 };
   const chapter = moved?.chapter ?? start.chapter;
@@ -46,27 +52,33 @@ export function usePass(entry: CatalogueEntry): Reading {
   const course = { chapters, lineCount: load.chapter?.lines.length ?? Infinity };
   const pass = moved ?? resumePass(firstId, chapter, start.lineIndex, course);
 
+  const present = (): Pass => latest.getState() ?? pass;
+
+  /** The lines follow `latest` at once, and the rest of the screen when that frame is drawn. */
   function move(next: Pass): void {
-    latest.current = next;
-    setMoved(next);
+    latest.setState(next, true);
+    if (next.chapter === chapter) startTransition(() => setMoved(next));
+    else setMoved(next);
     if (entry.lineCount > 1) void saveReadingPosition(entry.id, next.chapter, lineToSave(next, course));
   }
 
   return {
     ...load,
     pass,
+    latest,
     course,
     atEnd: course.lineCount > 1 && pass.line >= course.lineCount - 1,
     forward() {
-      const step = stepForward(latest.current ?? pass, course, newPassId);
+      const step = stepForward(present(), course, newPassId);
       move(step.pass);
       return step.completed;
     },
-    goTo: (line) => move(moveTo(latest.current ?? pass, line, course)),
+    back: () => move(moveTo(present(), present().line - 1, course)),
+    goTo: (line) => move(moveTo(present(), line, course)),
     startOver:
       moved || pass.line === 0 ? null : () => move({ id: newPassId(), chapter, line: 0, finished: false }),
     restart() {
-      if ((latest.current ?? pass).id === pass.id) move(nextPass(pass, course, newPassId()));
+      if (present().id === pass.id) move(nextPass(pass, course, newPassId()));
     },
   };
 }

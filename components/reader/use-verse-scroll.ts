@@ -46,22 +46,24 @@ export function useVerseScroll({
   const still = useReducedMotion();
   const placed = useRef<number | null>(null);
   const scrolledTo = useRef<number | null>(null);
+  // Only a hand takes the list further from where the line rests, however a glide may stall on its way.
+  const course = useRef({ rest: 0, offset: 0, byHand: false });
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(settling.current), []);
 
   const place = useEffectEvent(async () => {
     const view = views.get(current);
-    const byHand = scrolledTo.current === current;
+    const scrolledHere = scrolledTo.current === current;
     const animated = !still && placed.current !== null && Math.abs(current - placed.current) === 1;
     clearTimeout(settling.current);
     scrolledTo.current = null;
     placed.current = current;
-    if (byHand || !view || !content.current) return;
+    if (scrolledHere || !view || !content.current) return;
     const { top, bottom } = await measure(view, content.current);
-    scroller.current?.scrollTo({
-      y: Math.max(0, Math.min(top - 8, (top + bottom) / 2 - height * RESTING_SHARE)),
-      animated,
-    });
+    const rest = Math.max(0, Math.min(top - 8, (top + bottom) / 2 - height * RESTING_SHARE));
+    clearTimeout(settling.current);
+    course.current = { ...course.current, rest, byHand: false };
+    scroller.current?.scrollTo({ y: rest, animated });
   });
   useLayoutEffect(() => void place(), [current, height, layoutKey]);
 
@@ -85,8 +87,12 @@ export function useVerseScroll({
     content,
     views,
     onScroll({ nativeEvent: { contentOffset } }) {
+      const { rest, offset } = course.current;
+      const byHand = course.current.byHand || Math.abs(contentOffset.y - rest) > Math.abs(offset - rest);
+      course.current = { rest, offset: contentOffset.y, byHand };
       clearTimeout(settling.current);
-      if (onScrolledTo) settling.current = setTimeout(() => void follow(contentOffset.y), SETTLED_MS);
+      if (onScrolledTo && byHand)
+        settling.current = setTimeout(() => void follow(contentOffset.y), SETTLED_MS);
     },
   };
 }

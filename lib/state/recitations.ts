@@ -104,6 +104,8 @@ export async function recordPass(
 
   usedIds.add(id);
   if (!target) return { ok: true, status: 'no_sankalp' };
+  // What counts, and where, is settled at the tap. The save gives way to the frame that answers the tap.
+  await new Promise((resume) => setTimeout(resume));
   const outcome = await count(target, id, 1, now);
   if (!outcome.ok) usedIds.delete(id);
   return outcome;
