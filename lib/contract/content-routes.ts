@@ -15,8 +15,8 @@ const listQuery = z.object({ edited: z.enum(['true', 'false']).optional() });
 /** Ids of shipped rows that an editor has deleted. The app hides its bundled copy of them. */
 const withdrawn = z.array(z.string());
 
-export const publishedTextSchema = catalogueEntrySchema.extend({ revision });
-export const publishedChapterSchema = chapterSchema.extend({ revision });
+const publishedTextSchema = catalogueEntrySchema.extend({ revision });
+const publishedChapterSchema = chapterSchema.extend({ revision });
 export const publishedFestivalSchema = festivalSchema.safeExtend({ revision });
 export const publishedEclipseSchema = eclipseSchema.extend({ revision });
 export type PublishedText = z.infer<typeof publishedTextSchema>;

@@ -16,7 +16,7 @@ export const recitationSchema = z.object({
 export type Recitation = z.infer<typeof recitationSchema>;
 
 /** The absolute count of one session in one period. It is 0 once all of it is undone. */
-export const tallySchema = z.object({
+const tallySchema = z.object({
   sankalpId: idSchema,
   sessionId: idSchema.nullable(),
   periodKey: periodKeySchema,
@@ -35,7 +35,7 @@ export const recitationBatchSchema = z.object({
 export type RecitationBatch = z.infer<typeof recitationBatchSchema>;
 
 /** `duplicate` is a success. Only `refused` has an `error`, and only it leaves nothing stored. */
-export const itemResultSchema = z.object({
+const itemResultSchema = z.object({
   id: z.string(),
   status: z.enum(['stored', 'duplicate', 'refused']),
   error: apiErrorSchema.optional(),

@@ -6,7 +6,7 @@ import { BREAK_RULES, TRADITIONS } from './terms';
 const words = z.string().min(1);
 const bilingual = z.object({ en: words, hi: words }).catchall(words);
 
-export const descriptionSchema = z.object({
+const descriptionSchema = z.object({
   meaning: bilingual,
   practice: bilingual,
   /** Shown beside the time at which the fast breaks. */

@@ -11,7 +11,7 @@ import { decidingWindow, windowOn } from './windows';
 type FastTimes = Pick<FestivalOccurrence, 'fastStart' | 'fastEnd' | 'paranaEnd'>;
 type Times = Omit<FestivalOccurrence, keyof Placement | 'festivalId' | 'ownName'>;
 
-export function windowChoiceOf(rule: Rule): WindowChoice | null {
+function windowChoiceOf(rule: Rule): WindowChoice | null {
   return (rule.type === 'tithi' || rule.type === 'nakshatra') && rule.day.by === 'window' ? rule.day : null;
 }
 

@@ -10,7 +10,7 @@ const bilingual = z.strictObject({ en: prose, hi: prose });
 /** Devanagari letters, dandas, joiners and a few marks. Digits are left out: verses carry no numbers. */
 const VERSE = /^(?:[\u0900-\u0965]|\u200c|\u200d|[ \n,;!?'()-])+$/;
 
-export const textCategorySchema = z.enum(TEXT_CATEGORIES);
+const textCategorySchema = z.enum(TEXT_CATEGORIES);
 
 /** One step of the Reader: a couplet, a shloka or a stanza, with "\n" between its rows. */
 export const textLineSchema = z.strictObject({

@@ -87,7 +87,7 @@ export function purnimantaMasa(lunation: number, paksha: Paksha): number {
   return masaOpeningIn(openingSign(paksha === 'krishna' ? lunation + 1 : lunation));
 }
 
-export function lunarMonth(lunation: number): LunarMonth {
+function lunarMonth(lunation: number): LunarMonth {
   return { ...monthName(lunation), lunation, start: newMoon(lunation), end: newMoon(lunation + 1) };
 }
 

@@ -3,7 +3,7 @@ import { type CivilDate, HOUR_MS, type Interval, MINUTE_MS, weekdayOf } from '@/
 import { daylight, type SunTimes } from './sun-times';
 
 /** In the order in which they follow each other by day. */
-export const CHOGHADIYAS = ['udveg', 'char', 'labh', 'amrit', 'kaal', 'shubh', 'rog'] as const;
+const CHOGHADIYAS = ['udveg', 'char', 'labh', 'amrit', 'kaal', 'shubh', 'rog'] as const;
 export type Choghadiya = (typeof CHOGHADIYAS)[number];
 export type MuhuratId =
   Choghadiya | 'abhijit' | 'brahma' | 'vijaya' | 'godhuli' | 'rahuKaal' | 'yamaganda' | 'gulika';

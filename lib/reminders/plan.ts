@@ -7,7 +7,7 @@ import type { PlannedReminder } from './occurrence';
 import { sankalpReminders } from './sankalp-reminders';
 
 /** iOS holds 64 pending notifications, and the refill notice takes one. */
-export const MAX_SCHEDULED = 60;
+const MAX_SCHEDULED = 60;
 
 /** Days ahead, tried in turn: the first is enough for any daily reminder, the last reaches a yearly festival. */
 const HORIZONS = [MAX_SCHEDULED + 2, 400];

@@ -5,17 +5,7 @@ import { meanAyanamsa, toSidereal } from './ayanamsa';
 import { astroTime, DAYS_PER_CENTURY } from './time-scale';
 
 /** In the order of the weekdays, then the nodes. */
-export const GRAHAS = [
-  'sun',
-  'moon',
-  'mars',
-  'mercury',
-  'jupiter',
-  'venus',
-  'saturn',
-  'rahu',
-  'ketu',
-] as const;
+const GRAHAS = ['sun', 'moon', 'mars', 'mercury', 'jupiter', 'venus', 'saturn', 'rahu', 'ketu'] as const;
 export type Graha = (typeof GRAHAS)[number];
 
 /** Outward from the Sun. */
