@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { useNow, useToday } from '@/lib/state/clock';
 import { useEclipses } from '@/lib/state/eclipses';
 import { useObservances } from '@/lib/state/festivals';
@@ -6,6 +7,8 @@ import { addDays } from '@/lib/time';
 import { entriesOf, type Entry, type Filter } from './agenda';
 
 export const DAYS_AHEAD = 90;
+/** Enough for the first screen, which need not wait for the rest to be worked out. */
+const FIRST_DAYS = 21;
 /** Most spans of 90 days hold no eclipse, so their own filter looks further. */
 const ECLIPSE_DAYS_AHEAD = 365;
 
@@ -20,11 +23,9 @@ export function useAgenda(filter: Filter): Entry[] {
   const today = useToday();
   const now = useNow();
   const yesterday = addDays(today, -1);
-  const observances = useObservances(yesterday, addDays(today, DAYS_AHEAD));
-  const eclipses = useEclipses(
-    yesterday,
-    addDays(today, filter === 'eclipses' ? ECLIPSE_DAYS_AHEAD : DAYS_AHEAD),
-  );
+  const days = useAfterPaint() ? DAYS_AHEAD : FIRST_DAYS;
+  const observances = useObservances(yesterday, addDays(today, days));
+  const eclipses = useEclipses(yesterday, addDays(today, filter === 'eclipses' ? ECLIPSE_DAYS_AHEAD : days));
   const entries = useMemo(() => entriesOf(filter, observances, eclipses), [filter, observances, eclipses]);
 
   // The list keeps its identity from minute to minute, and changes only when something ends.

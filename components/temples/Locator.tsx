@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
+import { useWidth } from '@/components/stage/use-width';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { TOUCH_TARGET } from '@/components/ui/layout';
+import { TOUCH_TARGET, useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/Theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -59,8 +60,8 @@ function Lines({
       height={height}
       viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
     >
-      {layout.rings.map(({ km, radius }) => (
-        <Circle key={km} r={radius} fill="none" stroke={colors.outline} strokeOpacity={0.5} />
+      {layout.rings.map(({ radius }, at) => (
+        <Circle key={at} r={radius} fill="none" stroke={colors.outline} strokeOpacity={0.5} />
       ))}
       {layout.pins.map(({ spot, pin }, at) => (
         <G key={at}>
@@ -78,28 +79,23 @@ export function Locator({ user, temples, height, onSelect }: MapProps): ReactEle
   const { t } = useTranslation();
   const { own } = useLocalizer();
   const { distance } = useTempleWording();
-  const [width, setWidth] = useState(height);
+  const screen = useLayout();
+  const [width, onLayout] = useWidth(screen.tablet ? height : screen.width - 34);
   const layout = useMemo(
     () => layOutLocator(user, temples.slice(0, LOCATOR_PINS), { width, height, pin: TOUCH_TARGET }),
     [user, temples, width, height],
   );
   return (
-    <View
-      testID="locator"
-      className="overflow-hidden bg-well"
-      style={{ height }}
-      // A hidden tab measures zero, which would leave nothing to draw in.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || height)}
-    >
+    <View testID="locator" className="overflow-hidden bg-well" style={{ height }} onLayout={onLayout}>
       <Lines layout={layout} width={width} height={height} />
       <Label point={layout.north} text={t('temples.north')} icon="arrow-up" />
-      {layout.rings.map(({ km, label }) => (
-        <Label key={km} point={label} text={distance(km)} />
+      {layout.rings.map(({ km, label }, at) => (
+        <Label key={at} point={label} text={distance(km)} />
       ))}
       {layout.pins.map(({ item, pin }) => {
         const number = temples.indexOf(item) + 1;
         return (
-          <At key={item.id} point={pin}>
+          <At key={number} point={pin}>
             <Touchable
               aria-label={t('temples.pin', { number, name: own(item.name) })}
               onPress={() => onSelect(item)}
