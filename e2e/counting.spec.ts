@@ -120,6 +120,19 @@ test('each Forward on a mantra is one recitation, the ring reaches 108, and Undo
   await expectStored(account, 107);
 });
 
+test('the Reader offers no Undo for a mala that was added by hand', async ({ page, backend }) => {
+  await openWithGoal(page, backend, 216, 'om-namah-shivaya');
+  await page.goto('/sadhana');
+  await page.getByTestId('sankalp-row').getByRole('button').first().click();
+  await page.getByTestId('add-mala').click();
+  await page.getByRole('textbox', { name: 'Recitations' }).fill('108');
+  await page.getByTestId('add-count').click();
+  await expect(page.getByTestId('undo')).toBeVisible();
+  await page.goto('/reader/om-namah-shivaya');
+  await expect(page.getByTestId('count')).toHaveText('108 / 216');
+  await expect(page.getByRole('button', { name: 'Undo' })).toHaveCount(0);
+});
+
 test('the Reader shows the session that it counts to, and switches it', async ({ page, backend }) => {
   await openWithGoal(page, backend, 5, 'om-namah-shivaya', {
     split: true,

@@ -57,7 +57,7 @@ export function usePass(entry: CatalogueEntry): Reading {
   /** The lines follow `latest` at once, and the rest of the screen when that frame is drawn. */
   function move(next: Pass): void {
     latest.setState(next, true);
-    if (next.chapter === chapter) startTransition(() => setMoved(next));
+    if (next.chapter === moved?.chapter) startTransition(() => setMoved(next));
     else setMoved(next);
     if (entry.lineCount > 1) void saveReadingPosition(entry.id, next.chapter, lineToSave(next, course));
   }

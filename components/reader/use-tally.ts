@@ -24,7 +24,9 @@ export interface Tally extends Counting {
 /** Counts the finished passes of one text. A count shows only after it is saved. */
 export function useTally(textId: string, openedFrom?: string): Tally {
   const counting = useCounting(textId, openedFrom);
-  const undoable = useUndoable(counting.target?.progress);
+  const last = useUndoable(counting.target?.progress);
+  // A count added by hand is taken back on the sankalp's page, which asks first.
+  const undoable = last?.count === 1 ? last : null;
   const [sitting, setSitting] = useState(0);
   const [lastCounted, setLastCounted] = useState<string | null>(null);
   const [blessing, setBlessing] = useState<Blessing | null>(null);
