@@ -6,7 +6,7 @@ import { useLayout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Progress } from '@/lib/sankalp';
-import { useStanding } from '@/lib/state/sankalps';
+import { useStreak } from '@/lib/state/streaks';
 import { CountRing } from './CountRing';
 import { openSankalp, recite } from './links';
 import { StreakLine } from './StreakLine';
@@ -22,7 +22,7 @@ export function SankalpRow({ progress, stacked }: SankalpRowProps): ReactElement
   const { t } = useTranslation();
   const { narrow, cramped } = useLayout();
   const words = useSankalpWording();
-  const { current } = useStanding(progress);
+  const { current } = useStreak(progress);
   const { sankalp, sessions, takesCounts, met } = progress;
   const beside = !(stacked || narrow || cramped);
   const lines =

@@ -4,15 +4,17 @@ import { Columns } from '@/components/ui/Columns';
 import { Tile } from '@/components/ui/Tile';
 import { dateAt } from '@/lib/time';
 import type { Progress } from '@/lib/sankalp';
-import { useStanding } from '@/lib/state/sankalps';
+import { useLifetimeTotal } from '@/lib/state/sankalps';
 import { useCity } from '@/lib/state/settings';
+import { useStreak } from '@/lib/state/streaks';
 import { useDates } from '@/lib/state/wording';
 
 export function StandingTiles({ progress }: { progress: Progress }): ReactElement {
   const { t, i18n } = useTranslation();
   const dates = useDates();
   const { tz } = useCity();
-  const { current, best, total } = useStanding(progress);
+  const { current, best } = useStreak(progress);
+  const total = useLifetimeTotal(progress.sankalp);
   const { cadence, createdAt } = progress.sankalp;
   const periods = (count: number): string => t(`sankalp.periods.${cadence}`, { count });
   // Latin digits in both languages; Hindi groups them by the lakh.

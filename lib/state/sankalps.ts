@@ -4,13 +4,11 @@ import {
   historyOf,
   lifetimeTotal,
   progressOf,
-  streakOf,
   type Counts,
   type HistoryEntry,
   type Progress,
   type Sankalp,
   type Schedule,
-  type Streak,
 } from '@/lib/sankalp';
 import type { CivilDate } from '@/lib/time';
 import { useNow } from './clock';
@@ -19,7 +17,8 @@ import { usePracticeCalendar } from './practice-calendar';
 
 export const NO_COUNTS: Counts = {};
 
-const useCounts = (sankalp: Sankalp): Counts => usePractice((state) => state.counts[sankalp.id] ?? NO_COUNTS);
+export const useCounts = (sankalp: Sankalp): Counts =>
+  usePractice((state) => state.counts[sankalp.id] ?? NO_COUNTS);
 
 /** Every sankalp of any status, oldest first, with its current period. Empty for a guest. */
 export function useSankalps(): Progress[] {
@@ -47,17 +46,9 @@ export function useLinkedTextIds(): ReadonlySet<string> {
   );
 }
 
-export interface Standing extends Streak {
-  /** Every recitation ever counted to the sankalp. */
-  total: number;
-}
-
-export function useStanding({ sankalp, period: { key } }: Progress): Standing {
-  const counts = useCounts(sankalp);
-  return useMemo(
-    () => ({ ...streakOf(sankalp, counts, key), total: lifetimeTotal(counts) }),
-    [sankalp, counts, key],
-  );
+/** Every recitation ever counted to the sankalp. */
+export function useLifetimeTotal(sankalp: Sankalp): number {
+  return lifetimeTotal(useCounts(sankalp));
 }
 
 /** The periods that touch the days `from` to `to`, for a calendar. */
