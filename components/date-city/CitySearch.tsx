@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -42,14 +42,13 @@ function Results({
 export function CitySearch({ onCity, children }: CitySearchProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const settled = useDeferredValue(typed);
   const { data: cities, isError, refetch } = useCities();
   return (
     <>
       <SearchField label={t('picker.searchCity')} value={typed} onChangeText={setTyped} />
       {typed === '' && children}
       {cities ? (
-        <Results cities={cities} typed={settled} onCity={onCity} />
+        <Results cities={cities} typed={typed} onCity={onCity} />
       ) : isError ? (
         <EmptyState
           icon="cloud-offline-outline"

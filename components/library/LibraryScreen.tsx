@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,7 +19,7 @@ export function LibraryScreen(): ReactElement {
   const { entries, updating } = useCatalogue();
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<CategoryChoice>('all');
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const found = searchTexts(entries, query);
   const shown = inCategory(found, category);
 

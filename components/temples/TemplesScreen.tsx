@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,7 @@ export function TemplesScreen(): ReactElement {
   const { tablet, cramped } = useLayout();
   const city = useLocalizer().own(useCity().name);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const { position, located, locating, locate } = useWhereabouts();
   const { temples, loadFailed, reload, prepareSearch } = useTemples(position, query);
   // The temple outlasts `open` so that the sheet keeps its content while it slides away.
