@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFestivalNamesByDay } from '@/components/festivals/use-names-by-day';
+import { useLayout } from '@/components/ui/layout';
 import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { useToday } from '@/lib/state/clock';
 import { FIRST_DATE, LAST_DATE, type CivilDate } from '@/lib/time';
-import { monthEnd, monthStart } from '@/lib/time/month';
+import { monthStart } from '@/lib/time/month';
 import { DayCell } from './DayCell';
 import { MonthFrame } from './MonthFrame';
+import { useDayDetails } from './use-day-details';
 
 interface MonthGridProps {
   date: CivilDate;
@@ -18,9 +19,9 @@ export function MonthGrid({ date, onDate }: MonthGridProps): ReactElement {
   const today = useToday();
   const [paged, setPaged] = useState<{ from: CivilDate; month: CivilDate } | null>(null);
   const month = paged?.from === date ? paged.month : monthStart(date);
-  const festivals = useFestivalNamesByDay(month, monthEnd(month));
-  // The moons are half the work of drawing the grid, and arrive while its sheet is still sliding in.
-  const painted = useAfterPaint();
+  const layout = useLayout();
+  // On a phone the details arrive while the sheet is still sliding in. A tablet's would change the rows' height.
+  const detailsOf = useDayDetails(month, useAfterPaint() || layout.tablet);
   return (
     <View testID="month-grid">
       <MonthFrame
@@ -34,8 +35,8 @@ export function MonthGrid({ date, onDate }: MonthGridProps): ReactElement {
             date={day}
             isToday={day === today}
             selected={day === date}
-            festival={festivals[day]}
-            moonless={!painted}
+            details={detailsOf(day)}
+            layout={layout}
             onDate={onDate}
           />
         )}

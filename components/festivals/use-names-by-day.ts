@@ -6,9 +6,13 @@ import type { CivilDate } from '@/lib/time';
 import { nameIn } from './wording';
 
 /** The names of each day's observances, for the dots of the month grid. */
-export function useFestivalNamesByDay(from: CivilDate, to: CivilDate): Partial<Record<CivilDate, string>> {
+export function useFestivalNamesByDay(
+  from: CivilDate,
+  to: CivilDate,
+  wanted = true,
+): Partial<Record<CivilDate, string>> {
   const names = useNames();
-  const observances = useObservances(from, to);
+  const observances = useObservances(from, to, wanted);
   return useMemo(() => {
     const byDay: Partial<Record<CivilDate, string>> = {};
     for (const observance of withoutTwins(observances)) {

@@ -53,14 +53,14 @@ export function useFestivals(): { festivals: readonly Festival[]; updating: bool
   return { festivals: useMemo(() => festivalsWith(data), [data]), updating: isFetching };
 }
 
-/** What the user's tradition keeps in their city from `from` to `to`, monthly twins included. */
-export function useObservances(from: CivilDate, to: CivilDate): Observance[] {
+/** What the user's tradition keeps in their city from `from` to `to`, monthly twins included; none until `wanted`. */
+export function useObservances(from: CivilDate, to: CivilDate, wanted = true): Observance[] {
   const { festivals } = useFestivals();
   const city = useCity();
   const tradition = useSettings((settings) => settings.ekadashiTradition);
   return useMemo(
-    () => observancesFor(festivals, tradition, city, from, to),
-    [festivals, tradition, city, from, to],
+    () => (wanted ? observancesFor(festivals, tradition, city, from, to) : []),
+    [festivals, tradition, city, from, to, wanted],
   );
 }
 
