@@ -151,6 +151,14 @@ test('Karva Chauth is named in the date sheet, and Today gives its moonrise', as
   await expect(page.getByTestId('hero')).toContainText(/Fast breaks at moonrise, 7:4[345]\sPM/);
 });
 
+test('a month of six weeks fits in the date sheet of a 390 px phone, with its moons', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 664 });
+  await openApp(page);
+  await openDateSheet(page);
+  const lastDay = page.getByRole('button', { name: /^Monday, 31 March 2025/ });
+  await expect(lastDay.locator('svg')).toBeInViewport({ ratio: 1 });
+});
+
 test('a day that was picked ahead gives way to today once it has passed', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Next day', exact: true }).click();

@@ -1,5 +1,5 @@
 import { Children, useContext, type ReactElement } from 'react';
-import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies } from '@/assets/fonts';
 import type { ColorName } from '@/assets/palette';
 import { scriptIn, sizeIn } from '@/assets/scripts';
@@ -55,7 +55,8 @@ export function Text({
       {...rest}
       allowFontScaling={scales}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[
+      // Never an array: on the web NativeWind appends the classes to one in place, so old classes would stay.
+      style={StyleSheet.flatten([
         {
           fontFamily: fontFamilies[weight ?? type.weight],
           fontSize: type.size * factor,
@@ -64,7 +65,7 @@ export function Text({
           ...(Platform.OS === 'ios' && { paddingTop: 2 }),
         },
         style,
-      ]}
+      ])}
     >
       {script
         ? Children.map(children, (child) =>
