@@ -47,6 +47,10 @@ test('a category shows as many texts as its chip says, and narrows a search', as
   await page.getByRole('searchbox').fill('hanuman chalisa');
   await page.getByRole('button', { name: 'Show all texts' }).click();
   await expect(category(page, 'All')).toBeChecked();
+  await expect(rows(page)).toHaveCount(1);
+
+  await page.getByRole('searchbox').fill('qqzzxx');
+  await page.getByRole('button', { name: 'Show all texts' }).click();
   await expect(page.getByRole('searchbox')).toHaveValue('');
   await expect(page.getByTestId('text-gayatri-mantra')).toBeVisible();
 });

@@ -24,7 +24,7 @@ export function LibraryScreen(): ReactElement {
   const shown = inCategory(found, category);
 
   function showAll(): void {
-    setTyped('');
+    if (found.length === 0) setTyped('');
     setCategory('all');
   }
 
@@ -48,7 +48,7 @@ export function LibraryScreen(): ReactElement {
       {shown.length === 0 ? (
         <EmptyState
           icon="search-outline"
-          message={t('library.nothingFound')}
+          message={t(found.length === 0 ? 'library.nothingFound' : 'library.foundElsewhere')}
           action={{ label: t('library.showAll'), onPress: showAll }}
         />
       ) : (

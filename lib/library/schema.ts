@@ -43,6 +43,8 @@ export const shortTextSchema = textHeaderSchema.extend({ lines });
 export const catalogueEntrySchema = textHeaderSchema.extend({
   lineCount: z.int().positive(),
   firstLine: textLineSchema.omit({ meaning: true }),
+  /** The first rows of the next two lines. A chalisa is known by the verse that follows its dohas. */
+  nextRows: z.array(prose),
   chapters: z
     .array(z.strictObject({ number: z.int().positive(), title: bilingual, lineCount: z.int().positive() }))
     .min(1),

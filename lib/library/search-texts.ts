@@ -1,4 +1,4 @@
-import { keyedBy, meaningsOf, searchItems } from '@/lib/search';
+import { keyedBy, meaningsOf, nearItems, searchItems } from '@/lib/search';
 import type { CatalogueEntry } from './schema';
 import { translitOf } from './transliterate';
 
@@ -9,15 +9,22 @@ const wholeKey = keyedBy<CatalogueEntry>(({ title, deity, author, firstLine, lan
   firstLine.devanagari,
   translitOf(firstLine, language),
 ]);
+const nextRowsKey = keyedBy<CatalogueEntry>(({ nextRows }) => nextRows);
 
 /** Does the slow part of a first search, ahead of the first letter. */
 export function prepareTextSearch(entries: readonly CatalogueEntry[]): void {
   for (const key of [titleKey, wholeKey]) entries.forEach(key);
 }
 
-/** Texts whose title matches, then those found by kind, deity, author or first line. Blank input keeps them all. */
+/**
+ * Texts whose title matches, then those found by kind, deity, author or first line. Failing those, the ones found
+ * by a misspelt title or by the next lines. Blank input keeps them all.
+ */
 export function searchTexts(entries: readonly CatalogueEntry[], typed: string): CatalogueEntry[] {
-  const by = (key: typeof titleKey): CatalogueEntry[] =>
-    meaningsOf(typed).flatMap((words) => searchItems(entries, words, key));
-  return [...new Set([...by(titleKey), ...by(wholeKey)])];
+  const by = (search: typeof searchItems, ...keys: (typeof titleKey)[]): CatalogueEntry[] => [
+    ...new Set(keys.flatMap((key) => meaningsOf(typed).flatMap((words) => search(entries, words, key)))),
+  ];
+  const found = by(searchItems, titleKey, wholeKey);
+  if (found.length > 0) return found;
+  return [...new Set([...by(nearItems, titleKey), ...by(searchItems, nextRowsKey)])];
 }
