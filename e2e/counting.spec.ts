@@ -161,3 +161,18 @@ test('a guest gets a count for the sitting, and an offer to make a sankalp', asy
   await forward(page, 2);
   await expect(page.getByTestId('count-bar')).toContainText(/Not counting to a sankalp.*Make a sankalp.*2/);
 });
+
+test('beads told before a sankalp is made can be added to it, once', async ({ page, backend }) => {
+  const account = await signUpWith(page, backend);
+  await openApp(page, '/reader/gayatri-mantra');
+  await forward(page, 5);
+  await page.getByTestId('count-bar').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Make a sankalp' }).click();
+  await page.getByTestId('save').click();
+  await expect(page.getByTestId('count')).toHaveText('0 / 108');
+
+  await page.getByRole('button', { name: 'Add the 5 from this sitting' }).dblclick();
+  await expect(page.getByTestId('count')).toHaveText('5 / 108');
+  await expect(page.getByTestId('add-sitting')).toHaveCount(0);
+  await expect.poll(() => storedTotal(account)).toBe(5);
+});

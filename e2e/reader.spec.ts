@@ -1,3 +1,4 @@
+import { signUpWith } from './support/account';
 import { openApp } from './support/app';
 import { currentLine, expectLine, forward } from './support/reader';
 import { expect, test } from './support/test';
@@ -109,3 +110,53 @@ for (const [contentLanguage, columns, fallsBack] of [
     await expect(page.getByText('so they are shown in English')).toHaveCount(fallsBack ? 1 : 0);
   });
 }
+
+test('on a small phone, a paath opens with its notice about English meanings in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, '/reader/bhagavad-gita', { contentLanguage: 'ta' });
+  await page.getByTestId('line-47').waitFor({ state: 'attached' });
+  await expect(page.getByText('so they are shown in English')).toBeInViewport({ ratio: 1 });
+  await expect(currentLine(page)).toBeInViewport();
+});
+
+test('the longest word of a title leaves the buttons on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, '/reader/mahamrityunjaya-mantra');
+  await expect(page.getByRole('button', { name: 'Text size' })).toBeInViewport({ ratio: 1 });
+});
+
+test('Step back stays under the thumb after a text is taken up again', async ({ page }) => {
+  await openApp(page, CHALISA);
+  await forward(page, 9);
+  await page.reload();
+  await expectLine(page, 10);
+  const { x, y } = await page.getByRole('button', { name: 'Previous verse' }).boundingBox();
+  for (const line of [9, 8]) {
+    await page.mouse.click(x + 30, y + 20);
+    await expectLine(page, line);
+  }
+});
+
+test('the chapter under way opens where it was left, and another at its top', async ({ page }) => {
+  await openApp(page, '/paath/bhagavad-gita');
+  await page.getByTestId('chapter-12').click();
+  await forward(page, 11);
+  for (const [chapter, line] of [
+    [12, 12],
+    [2, 1],
+  ]) {
+    await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+    await page.getByTestId(`chapter-${chapter}`).click();
+    await expectLine(page, line);
+  }
+});
+
+test('a few seconds’ rest in a paath gives other devices the verse', async ({ page, backend }) => {
+  const account = await signUpWith(page, backend);
+  await openApp(page, '/reader/bhagavad-gita');
+  await forward(page, 11);
+  await expectLine(page, 12);
+  await expect
+    .poll(() => account.call('listReadingPositions'), { timeout: 15_000 })
+    .toMatchObject({ positions: [{ chapter: 1, lineIndex: 11 }] });
+});

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Page } from '@/components/ui/Page';
 import { Rows } from '@/components/ui/Rows';
@@ -14,33 +15,32 @@ import { ResumeRow } from './ResumeRow';
 import { TextCredit } from './TextCredit';
 import { WithText } from './WithText';
 
-function Resume({ entry }: { entry: CatalogueEntry }): ReactElement | null {
-  const { t } = useTranslation();
-  const position = useReadingPositions(useIsFocused()).find(({ textId }) => textId === entry.id) ?? null;
-  return (
-    position && (
-      <Card flush>
-        <ResumeRow
-          title={t('library.continueReading')}
-          entry={entry}
-          position={position}
-          onPress={() => openReader(entry.id)}
-        />
-      </Card>
-    )
-  );
-}
-
 function Chapters({ entry }: { entry: CatalogueEntry }): ReactElement {
   const { t } = useTranslation();
   const { own } = useLocalizer();
-  // The Reader always opens at the saved place, so choosing a chapter is a move like any other.
-  const open = (chapter: number): void =>
-    void saveReadingPosition(entry.id, chapter, 0).then(() => openReader(entry.id));
+  const position = useReadingPositions(useIsFocused()).find(({ textId }) => textId === entry.id);
+  const isUnderway = (chapter: number, lineCount: number): boolean =>
+    position?.chapter === chapter && position.lineIndex < lineCount - 1;
+
+  // The Reader always opens at the saved place, so choosing another chapter is a move like any other.
+  async function open(chapter: number, lineCount: number): Promise<void> {
+    if (!isUnderway(chapter, lineCount)) await saveReadingPosition(entry.id, chapter, 0);
+    openReader(entry.id);
+  }
+
   return (
     <StackScreen title={own(entry.title)}>
       <Page reading>
-        <Resume entry={entry} />
+        {position && (
+          <Card flush>
+            <ResumeRow
+              title={t('library.continueReading')}
+              entry={entry}
+              position={position}
+              onPress={() => openReader(entry.id)}
+            />
+          </Card>
+        )}
         <Card flush title={t('library.chapterList')}>
           <Rows>
             {entry.chapters.map(({ number, title, lineCount }) => (
@@ -49,7 +49,8 @@ function Chapters({ entry }: { entry: CatalogueEntry }): ReactElement {
                 testID={`chapter-${number}`}
                 title={t('library.numberedChapter', { number, title: own(title) })}
                 summary={t('library.verses', { count: lineCount })}
-                onPress={() => open(number)}
+                accessory={isUnderway(number, lineCount) && <Icon name="bookmark" tone="accent" />}
+                onPress={() => void open(number, lineCount)}
               />
             ))}
           </Rows>

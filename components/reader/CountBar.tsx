@@ -19,7 +19,7 @@ export function CountBar({ textId, tally }: { textId: string; tally: Tally }): R
   const { t } = useTranslation();
   const dates = useDates();
   const [choosing, setChoosing] = useState(false);
-  const { target, notDue, sitting, undo } = tally;
+  const { target, notDue, sitting, addSitting, undo } = tally;
   const figures = target && { done: target.progress.count, goal: target.progress.goal };
   const session = target?.session;
   const met = target?.progress.met ?? false;
@@ -83,6 +83,19 @@ export function CountBar({ textId, tally }: { textId: string; tally: Tally }): R
         </Touchable>
         {undo && <IconButton icon="arrow-undo-outline" label={t('reader.undo')} onPress={undo} />}
       </View>
+      {addSitting && (
+        <Touchable testID="add-sitting" onPress={addSitting} className="justify-center self-center px-4">
+          <Text
+            variant="secondary"
+            weight="semibold"
+            tone="emphasis"
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            className="text-center underline"
+          >
+            {t('reader.addSitting', { done: sitting })}
+          </Text>
+        </Touchable>
+      )}
       <Announcement message={tally.lastCounted ? spoken : ''} />
       <CountingSheet open={choosing} onClose={() => setChoosing(false)} textId={textId} counting={tally} />
     </View>

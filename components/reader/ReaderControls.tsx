@@ -22,9 +22,6 @@ export function ReaderControls({
   const label = t(!atEnd ? 'reader.forward' : lastChapter ? 'reader.startAgain' : 'reader.nextChapter');
   return (
     <View className="flex-row gap-2">
-      {startOver && (
-        <IconButton framed icon="refresh-outline" label={t('reader.toTop')} onPress={startOver} />
-      )}
       {course.lineCount > 1 && (
         <IconButton
           framed
@@ -34,6 +31,10 @@ export function ReaderControls({
           onPress={back}
           className="w-14"
         />
+      )}
+      {/* It leaves on the first move, so Step back comes before it and keeps its place under the thumb. */}
+      {startOver && (
+        <IconButton framed icon="refresh-outline" label={t('reader.toTop')} onPress={startOver} />
       )}
       <Touchable
         testID="forward"

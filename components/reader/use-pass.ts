@@ -16,6 +16,9 @@ import { sendSoon } from '@/lib/state/practice';
 import { saveReadingPosition, useReadingPosition } from '@/lib/state/reading-positions';
 import { newPassId } from '@/lib/state/recitations';
 
+/** Someone who stops this long in a paath may be taking up another device, so the place is sent. */
+const RESTING_MS = 3000;
+
 /** The pass as of the last tap, or null before any. It is ahead of what the screen has rendered. */
 export type LatestPass = StoreApi<Pass | null>;
 
@@ -43,6 +46,11 @@ export function usePass(entry: CatalogueEntry): Reading {
   const saved = useReadingPosition(moved ? null : entry.id);
   const [firstId] = useState(newPassId);
   useEffect(() => sendSoon, []);
+  useEffect(() => {
+    if (!moved || entry.category !== 'paath') return;
+    const timer = setTimeout(sendSoon, RESTING_MS);
+    return () => clearTimeout(timer);
+  }, [moved, entry.category]);
 
   const chapters = entry.chapters.map(({ number }) => number);
   const start =

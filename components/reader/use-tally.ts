@@ -2,7 +2,13 @@ import { useState } from 'react';
 import type { Step } from '@/lib/library';
 import { useCounting, type Counting } from '@/lib/state/counting';
 import type { Problem } from '@/lib/state/practice';
-import { undoRecitation, useUndoable, type Blessing } from '@/lib/state/recitations';
+import {
+  addMalaCount,
+  MAX_MALA_COUNT,
+  undoRecitation,
+  useUndoable,
+  type Blessing,
+} from '@/lib/state/recitations';
 import { feelCount } from './haptics';
 
 type Completed = NonNullable<Step['completed']>;
@@ -10,6 +16,8 @@ type Completed = NonNullable<Step['completed']>;
 export interface Tally extends Counting {
   /** Recitations since the Reader opened that had no sankalp to go to. */
   sitting: number;
+  /** Moves those to a sankalp that has been made since. Null while there is nothing to move, or nowhere. */
+  addSitting: (() => void) | null;
   /** The pass that was counted last, to a sankalp or to the sitting. */
   lastCounted: string | null;
   /** Earned, and waiting for the last line to be read. */
@@ -30,7 +38,7 @@ export function useTally(textId: string, openedFrom?: string): Tally {
   const [sitting, setSitting] = useState(0);
   const [lastCounted, setLastCounted] = useState<string | null>(null);
   const [blessing, setBlessing] = useState<Blessing | null>(null);
-  const [failed, setFailed] = useState<{ problem: Problem; step: Completed | 'undo' }[]>([]);
+  const [failed, setFailed] = useState<{ problem: Problem; step: Completed | 'undo' | 'sitting' }[]>([]);
 
   async function count(completed: Completed): Promise<void> {
     const outcome = await counting.record(completed.passId, completed.unit);
@@ -51,14 +59,31 @@ export function useTally(textId: string, openedFrom?: string): Tally {
       setFailed((before) => [...before, { problem: outcome.problem, step: 'undo' }]);
   }
 
+  async function addSitting(): Promise<void> {
+    const { target } = counting;
+    if (!target || sitting === 0) return;
+    const amount = Math.min(sitting, MAX_MALA_COUNT);
+    setSitting((before) => before - amount);
+    const outcome = await addMalaCount(target.progress.sankalp.id, amount, target.session.id);
+    if (!outcome.ok) {
+      setSitting((before) => before + amount);
+      return setFailed((before) => [...before, { problem: outcome.problem, step: 'sitting' }]);
+    }
+    feelCount();
+    if (outcome.blessing) setBlessing(outcome.blessing);
+  }
+
   function retryAll(): void {
     setFailed([]);
-    for (const { step } of failed) void (step === 'undo' ? undo() : count(step));
+    for (const step of new Set(failed.map((failure) => failure.step)))
+      void (step === 'undo' ? undo() : step === 'sitting' ? addSitting() : count(step));
   }
 
   return {
     ...counting,
     sitting,
+    addSitting:
+      sitting > 0 && counting.target?.progress.sankalp.unit === 'reading' ? () => void addSitting() : null,
     lastCounted,
     blessing,
     dismissBlessing: () => setBlessing(null),

@@ -4,6 +4,7 @@ import { useReducedMotion } from '@/components/ui/motion';
 
 /** Where the middle of the current line rests, as a share of the list's height. */
 const RESTING_SHARE = 0.28;
+const PREFACE_SHARE = 0.6;
 const SETTLED_MS = 200;
 
 interface Box {
@@ -60,7 +61,9 @@ export function useVerseScroll({
     placed.current = current;
     if (scrolledHere || !view || !content.current) return;
     const { top, bottom } = await measure(view, content.current);
-    const rest = Math.max(0, Math.min(top - 8, (top + bottom) / 2 - height * RESTING_SHARE));
+    const upperThird = Math.min(top - 8, (top + bottom) / 2 - height * RESTING_SHARE);
+    // The first line leaves what stands above it in view, unless large text would then hide the line itself.
+    const rest = Math.max(0, current === 0 && top < height * PREFACE_SHARE ? 0 : upperThird);
     clearTimeout(settling.current);
     course.current = { ...course.current, rest, byHand: false };
     scroller.current?.scrollTo({ y: rest, animated });

@@ -5,7 +5,14 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
+import { useLayout } from './layout';
 import { Text } from './Text';
+
+/** Back and three actions, with their gaps. */
+const BUTTONS_WIDTH = 208;
+/** The mean for a title at full size. */
+const LETTER_WIDTH = 11.5;
+const ZERO_WIDTH_MARKS = /[\u0901\u0902\u0941-\u0948\u094d]/g;
 
 /** Back, or to Today when the screen was opened from a link. */
 export function goBack(): void {
@@ -34,11 +41,27 @@ export function StackScreen({
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { width } = useLayout();
+  // A title shrinks before a long word in it, such as "Mahamrityunjaya", would break beside the buttons.
+  const longestWord = Math.max(
+    ...title
+      .replace(ZERO_WIDTH_MARKS, '')
+      .split(' ')
+      .map(({ length }) => length),
+  );
+  const fitting = (width - BUTTONS_WIDTH) / (longestWord * LETTER_WIDTH);
+  const scale = actions ? Math.max(0.65, Math.min(0.9, fitting)) : 0.9;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
       <View className="min-h-14 flex-row items-center gap-1 border-b border-hairline px-1.5 py-1">
         <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-        <Text variant="title" scale={0.9} role="heading" maxFontSizeMultiplier={1.3} className="flex-1">
+        <Text
+          variant="title"
+          scale={scale}
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          className="min-w-0 flex-1"
+        >
           {title}
         </Text>
         {actions}
