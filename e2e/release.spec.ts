@@ -51,7 +51,17 @@ async function visitUntil(context, url, release) {
   const page = await context.newPage();
   const read = await watcherOf(page);
   await read(`location.href = '${url}'`);
-  await expect.poll(() => read('window.release'), { timeout: 60_000 }).toBe(release);
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('ServiceWorker.enable');
+  let secondsWaiting = 0;
+  async function running() {
+    // A request in mid-handover restarts the old worker. Chromium stops it once idle, except under a debugger.
+    const waiting = await read('navigator.serviceWorker.ready.then((worker) => worker.waiting?.state)');
+    if (waiting === 'installed' && ++secondsWaiting % 10 === 0)
+      await devtools.send('ServiceWorker.stopAllWorkers');
+    return read('window.release');
+  }
+  await expect.poll(running, { timeout: 60_000, intervals: [1000] }).toBe(release);
   return page;
 }
 
