@@ -40,7 +40,7 @@ export function ReaderControls({
         testID="forward"
         disabled={!chapter}
         onPress={onForward}
-        className="min-h-14 flex-1 flex-row items-center justify-center gap-2 rounded-lg bg-action px-2"
+        className="min-h-14 flex-1 flex-row items-center justify-center gap-2 rounded-lg bg-action px-2 web:will-change-[opacity]"
       >
         <Text
           variant="title"

@@ -51,13 +51,10 @@ export function VerseList({
   const whole = useAfterPaint();
   const from = whole ? 0 : Math.max(0, Math.min(opening, current) - FIRST_BEFORE);
   const to = whole ? lines.length : current + FIRST_AFTER;
-  const layoutKey = `${script} ${size} ${from}`;
-  // Once a browser knows the heights of a paath's tall verses, it need not paint those out of sight on every step.
-  const measured = useAfterPaint(`${layoutKey} ${whole}`) && paath;
   const { scroller, content, views, onScroll } = useVerseScroll({
     current,
     height,
-    layoutKey,
+    layoutKey: `${script} ${size} ${from}`,
     onScrolledTo,
   });
 
@@ -74,7 +71,7 @@ export function VerseList({
       <View
         ref={content}
         collapsable={false}
-        className={`w-full gap-1 self-center px-2 pt-3 web:*:[contain-intrinsic-size:auto_0px] ${measured ? 'web:*:[content-visibility:auto]' : ''}`}
+        className="w-full gap-1 self-center px-2 pt-3"
         style={{ maxWidth: READING_WIDTH, paddingBottom: height * 0.6 }}
       >
         {from === 0 && children}

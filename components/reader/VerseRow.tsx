@@ -25,8 +25,12 @@ export function VerseRow({ line, index, language, lit, paath, views }: VerseRowP
       testID={`line-${index + 1}`}
       aria-current={lit}
       collapsable={false}
-      className={`rounded-r-lg border-l-[3px] ${lit ? 'border-action bg-action-wash' : 'border-transparent'}`}
+      className="pl-[3px]"
     >
+      {/* A layer of its own lets a browser move the light without painting the verses again. */}
+      <View
+        className={`absolute inset-0 rounded-r-lg border-l-[3px] border-action bg-action-wash web:will-change-[opacity] ${lit ? 'opacity-100' : 'opacity-0'}`}
+      />
       {paath ? (
         <View className="px-3 py-3">
           <Text variant="caption" weight="semibold" tone="accent" className="text-center">
