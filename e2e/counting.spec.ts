@@ -41,7 +41,11 @@ test('acceptance 4: Forward highlights the next line and records nothing', async
   await expectLine(page, 1);
   await forward(page);
   await expectLine(page, 2);
-  await expect(page.getByTestId('line-2')).toHaveCSS('background-color', 'rgb(250, 239, 225)');
+  const light = (line) => page.getByTestId(`line-${line}`).getByTestId('light');
+  await expect(light(2)).toBeVisible();
+  await expect(light(2)).toHaveCSS('background-color', 'rgb(250, 239, 225)');
+  await expect(light(2)).toHaveCSS('opacity', '1');
+  await expect(light(1)).toHaveCSS('opacity', '0');
   await expect(page.getByTestId('count')).toHaveText('0 / 3');
   await expectStored(account, 0);
 });

@@ -29,6 +29,7 @@ export function VerseRow({ line, index, language, lit, paath, views }: VerseRowP
     >
       {/* A layer of its own lets a browser move the light without painting the verses again. */}
       <View
+        testID="light"
         className={`absolute inset-0 rounded-r-lg border-l-[3px] border-action bg-action-wash web:will-change-[opacity] ${lit ? 'opacity-100' : 'opacity-0'}`}
       />
       {paath ? (
